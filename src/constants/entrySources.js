@@ -1,0 +1,1 @@
+export const ENTRY_SOURCES = ['app', 'widget', 'lock', 'watch', 'voice'];

@@ -1,0 +1,53 @@
+// `months` maps `YYYY-MM` to that month's daily entries. Each entry list is sorted by date.
+import { getMonthKey } from './dates';
+
+export const EMPTY_MONTH = {
+  doseLogs: [],
+  mealMarks: [],
+  symptomLogs: [],
+  // Keyed by `<date>` for a dose and by `<date>:<symptom>` for a symptom.
+  lastEditedAt: {},
+  // Notification responses that were already applied.
+  handledActionIds: [],
+};
+
+export function getMonth(months, date) {
+  return months[getMonthKey(date)] ?? EMPTY_MONTH;
+}
+
+/** Returns `months` with `changes` applied to the month of `date`; other months keep their identity. */
+export function updateMonth(months, date, changes) {
+  return { ...months, [getMonthKey(date)]: { ...getMonth(months, date), ...changes } };
+}
+
+export function recordEdit(months, { date, editKey, editedAt }) {
+  const lastEditedAt = { ...getMonth(months, date).lastEditedAt, [editKey]: editedAt };
+  return updateMonth(months, date, { lastEditedAt });
+}
+
+function listNonEmptyMonthKeys(months, listName) {
+  return Object.keys(months)
+    .filter((monthKey) => months[monthKey][listName].length > 0)
+    .sort();
+}
+
+/** @param {'doseLogs' | 'mealMarks' | 'symptomLogs'} listName */
+export function findEarliestEntry(months, listName) {
+  const monthKey = listNonEmptyMonthKeys(months, listName)[0];
+  return monthKey ? months[monthKey][listName][0] : null;
+}
+
+export function findLatestEntry(months, listName) {
+  const monthKey = listNonEmptyMonthKeys(months, listName).at(-1);
+  return monthKey ? months[monthKey][listName].at(-1) : null;
+}
+
+/** Entries dated from `startDate` through `endDate`, oldest first. */
+export function listEntries(months, listName, { startDate, endDate }) {
+  const [startKey, endKey] = [getMonthKey(startDate), getMonthKey(endDate)];
+  return Object.keys(months)
+    .filter((monthKey) => monthKey >= startKey && monthKey <= endKey)
+    .sort()
+    .flatMap((monthKey) => months[monthKey][listName])
+    .filter(({ date }) => date >= startDate && date <= endDate);
+}

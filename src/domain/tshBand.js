@@ -1,0 +1,15 @@
+export function hasTshBand({ tshLow, tshHigh }) {
+  return tshLow !== null && tshHigh !== null;
+}
+
+/**
+ * Places a TSH result against the user's band, edges included.
+ * @returns {'below' | 'in' | 'above' | 'noBand' | null} null when a comparator leaves it unknown.
+ */
+export function compareTshToBand({ value, comparator }, { tshLow, tshHigh }) {
+  if (!hasTshBand({ tshLow, tshHigh })) return 'noBand';
+  if (comparator === '<') return value <= tshLow ? 'below' : null;
+  if (comparator === '>') return value >= tshHigh ? 'above' : null;
+  if (value < tshLow) return 'below';
+  return value > tshHigh ? 'above' : 'in';
+}
