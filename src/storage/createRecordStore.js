@@ -1,0 +1,135 @@
+import * as v from 'valibot';
+import { runOrLogError } from '../utils/logError';
+import { DataFormatError } from './DataFormatError';
+import { idSchema } from './fieldSchemas';
+import { DATA_KEY_PREFIX, getGenerationPrefix, JOURNAL_RECORD, MANIFEST_KEY } from './keys';
+import {
+  assertSupportedVersion,
+  parseJson,
+  parseRecord,
+  SCHEMA_VERSION,
+  validateRecord,
+} from './parseRecord';
+
+// Android accepts a larger value on write and then cannot read it.
+const MAX_VALUE_BYTES = 1_900_000;
+
+const manifestSchema = v.object({ schemaVersion: v.literal(SCHEMA_VERSION), generation: idSchema });
+const journalSchema = v.array(v.tuple([v.string(), v.string()]));
+
+function assertReadableSize([name, text]) {
+  const byteCount = new TextEncoder().encode(text).length;
+  if (byteCount > MAX_VALUE_BYTES) {
+    const message = `Record ${name} has ${byteCount} bytes; expected <= ${MAX_VALUE_BYTES}`;
+    throw new DataFormatError('recordTooLarge', message);
+  }
+}
+
+/**
+ * Named text records with atomic writes, on top of a key-value `storage` whose only atomic
+ * operation is a single setItem. A record is a `[name, text]` pair. Calls must not overlap.
+ */
+export function createRecordStore({ storage, createId }) {
+  let keyPrefix = null;
+  // Records that are committed in the journal and may not be in their own keys yet.
+  let journalRecords = [];
+
+  async function listDataKeys() {
+    return (await storage.getAllKeys()).filter((key) => key.startsWith(DATA_KEY_PREFIX));
+  }
+
+  function writeManifest(generation) {
+    const manifest = { schemaVersion: SCHEMA_VERSION, generation };
+    return storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
+  }
+
+  function writeKeys(prefix, records) {
+    return storage.multiSet(records.map(([name, text]) => [prefix + name, text]));
+  }
+
+  async function flushJournal() {
+    if (journalRecords.length === 0) return;
+    await writeKeys(keyPrefix, journalRecords);
+    await storage.multiRemove([keyPrefix + JOURNAL_RECORD]);
+    journalRecords = [];
+  }
+
+  /** Reads the manifest and the journal, writes nothing, and returns the record names. */
+  async function openRecords() {
+    const dataKeys = await listDataKeys();
+    const manifestText = await storage.getItem(MANIFEST_KEY);
+    if (manifestText === null && dataKeys.length === 0) return [];
+
+    const manifest = parseJson(manifestText, 'manifest');
+    assertSupportedVersion(manifest?.schemaVersion);
+    keyPrefix = getGenerationPrefix(validateRecord(manifestSchema, manifest, 'manifest').generation);
+
+    const journalText = await storage.getItem(keyPrefix + JOURNAL_RECORD);
+    journalRecords = parseRecord(journalSchema, journalText ?? '[]', JOURNAL_RECORD);
+
+    const storedNames = dataKeys
+      .filter((key) => key.startsWith(keyPrefix))
+      .map((key) => key.slice(keyPrefix.length));
+    return [...new Set([...storedNames, ...journalRecords.map(([name]) => name)])];
+  }
+
+  /** Returns the text of each of `names`, or null for a missing record. */
+  async function readRecords(names) {
+    const storedTexts = new Map(await storage.multiGet(names.map((name) => keyPrefix + name)));
+    const journalTexts = new Map(journalRecords);
+    return names.map((name) => journalTexts.get(name) ?? storedTexts.get(keyPrefix + name) ?? null);
+  }
+
+  /** Writes all of `records` or none. */
+  async function writeRecords(records) {
+    records.forEach(assertReadableSize);
+    await flushJournal();
+    if (records.length === 1) {
+      const [[name, text]] = records;
+      await storage.setItem(keyPrefix + name, text);
+      return;
+    }
+    // multiSet is not atomic on iOS, so the journal write is the commit point.
+    await storage.setItem(keyPrefix + JOURNAL_RECORD, JSON.stringify(records));
+    journalRecords = records;
+    await runOrLogError('flushJournal', flushJournal);
+  }
+
+  /** Removes the keys of replaced generations and of interrupted restores. */
+  async function removeStaleRecords() {
+    const staleKeys = (await listDataKeys()).filter((key) => !key.startsWith(keyPrefix));
+    if (staleKeys.length > 0) await storage.multiRemove(staleKeys);
+  }
+
+  /** Replaces every record. After an interruption, the next launch has the old set or the new. */
+  async function replaceRecords(records) {
+    records.forEach(assertReadableSize);
+    // Data keys without a manifest mean corruption, so an empty store gets its manifest first.
+    if ((await listDataKeys()).length === 0) await writeManifest(createId());
+
+    const generation = createId();
+    if (records.length > 0) await writeKeys(getGenerationPrefix(generation), records);
+    await writeManifest(generation);
+    keyPrefix = getGenerationPrefix(generation);
+    journalRecords = [];
+    await runOrLogError('removeStaleRecords', removeStaleRecords);
+  }
+
+  /** Every key with its unparsed text; null where the read fails. */
+  async function readRawData() {
+    const rawData = {};
+    for (const key of [MANIFEST_KEY, ...(await listDataKeys())]) {
+      rawData[key] = (await runOrLogError(`getItem(${key})`, () => storage.getItem(key))) ?? null;
+    }
+    return rawData;
+  }
+
+  return {
+    openRecords,
+    readRecords,
+    writeRecords,
+    replaceRecords,
+    removeStaleRecords,
+    readRawData,
+  };
+}
