@@ -1,0 +1,11 @@
+export { default as common } from './common.json';
+export { default as errors } from './errors.json';
+export { default as gaps } from './gaps.json';
+export { default as history } from './history.json';
+export { default as notifications } from './notifications.json';
+export { default as onboarding } from './onboarding.json';
+export { default as recovery } from './recovery.json';
+export { default as settings } from './settings.json';
+export { default as sources } from './sources.json';
+export { default as statements } from './statements';
+export { default as today } from './today.json';
