@@ -1,0 +1,56 @@
+import { runOrLogError } from '../utils/logError';
+
+/**
+ * Applies the difference between a plan and the notifier's pending items.
+ *
+ * The cache is in memory only, so the first sync of a launch reschedules every item. That is
+ * deliberate: Android drops alarms on a force stop but still lists them as pending.
+ */
+export function createNotificationSync(notifier) {
+  const scheduledItemsById = new Map();
+  const cancelledIds = new Set();
+
+  async function cancelItem(id) {
+    await notifier.cancel(id);
+    scheduledItemsById.delete(id);
+    cancelledIds.add(id);
+  }
+
+  async function scheduleItem(item) {
+    await notifier.schedule(item.id, item.fireAt, item.text);
+    scheduledItemsById.set(item.id, item);
+    cancelledIds.delete(item.id);
+  }
+
+  function isUnchanged({ id, fireAt, text }) {
+    const scheduledItem = scheduledItemsById.get(id);
+    return scheduledItem?.fireAt === fireAt && scheduledItem.text === text;
+  }
+
+  /**
+   * Calls must not overlap. An item that fails is retried by the next call.
+   * @param {{ id: string, fireAt: string, text: string }[]} plannedItems
+   * @param {string[]} obsoleteIds Possibly delivered items to dismiss.
+   */
+  async function syncNotifications(plannedItems, obsoleteIds) {
+    const pendingIds = await notifier.getScheduledIds();
+    const plannedIds = new Set(plannedItems.map(({ id }) => id));
+    const undismissedIds = obsoleteIds.filter((id) => !cancelledIds.has(id));
+
+    // Cancel first, so that the pending count stays within the iOS limit of 64.
+    for (const id of new Set([...pendingIds, ...undismissedIds])) {
+      if (!plannedIds.has(id)) await runOrLogError('notifier.cancel', () => cancelItem(id));
+    }
+    for (const item of plannedItems) {
+      if (pendingIds.includes(item.id) && isUnchanged(item)) continue;
+      await runOrLogError('notifier.schedule', () => scheduleItem(item));
+    }
+  }
+
+  /** Makes the next sync reschedule every item. */
+  function clearCache() {
+    scheduledItemsById.clear();
+  }
+
+  return { syncNotifications, clearCache };
+}

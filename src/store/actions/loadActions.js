@@ -1,0 +1,37 @@
+import { getReadyState, loadLaunchData, loadLaunchDataOnce, loadMonths } from '../loadData';
+
+// Small enough that a tap queued behind one batch is not noticeably delayed.
+const MONTH_BATCH_SIZE = 3;
+
+export function ensureLoaded(context) {
+  return context.enqueueStorageTask(() => loadLaunchDataOnce(context));
+}
+
+export function reloadData(context) {
+  return context.enqueueStorageTask(() => loadLaunchData(context));
+}
+
+/** Loads the next batch of history, newest first. */
+export function loadOlderMonths(context) {
+  return context.enqueueStorageTask(() =>
+    loadMonths(context, context.getState().unloadedMonthKeys.slice(-MONTH_BATCH_SIZE)),
+  );
+}
+
+/** Resolves to the state with every month loaded; rejects if one cannot be read. */
+export function loadAllMonths(context) {
+  return context.enqueueStorageTask(async () => {
+    await loadMonths(context, context.getState().unloadedMonthKeys);
+    return getReadyState(context);
+  });
+}
+
+/** Shares the stored text unparsed, so that a user can keep data that the app cannot open. */
+export async function shareRawData(context) {
+  const rawData = await context.enqueueStorageTask(context.repository.readRawData);
+  await context.services.files.shareText({
+    fileName: 'Levowing raw data.json',
+    text: JSON.stringify(rawData, null, 2),
+    mimeType: 'application/json',
+  });
+}

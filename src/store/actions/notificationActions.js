@@ -1,0 +1,32 @@
+import { logError, runOrLogError } from '../../utils/logError';
+import { syncDevice } from '../syncDevice';
+import { markDoseTaken } from './doseActions';
+import { waitUntilIdle } from './lifecycleActions';
+import { ensureLoaded } from './loadActions';
+import { showToast } from './overlayActions';
+
+export async function requestNotificationPermission(context) {
+  await runOrLogError('requestPermission', () => context.services.notifier.requestPermission());
+  await syncDevice(context);
+}
+
+export async function openExactAlarmSettings({ notificationSync, services }) {
+  // Alarms set before the permission is granted stay inexact until they are rescheduled.
+  notificationSync.clearCache();
+  await services.notifier.openExactAlarmSettings();
+}
+
+/** Applies a reminder's "Mark taken" action, possibly with no screen mounted. */
+export async function applyNotificationAction(context, { actionId, deliveredAt }) {
+  await ensureLoaded(context);
+  const { status, settings, formatter } = context.getState();
+  // A reminder from before onboarding belongs to data that the user has deleted.
+  if (status === 'onboarding' || deliveredAt < settings.disclaimerAcceptedAt) return;
+  try {
+    await markDoseTaken(context, { source: 'lock', actionId });
+  } catch (error) {
+    logError('applyNotificationAction', error);
+    showToast(context, 'error', formatter.t('errors.doseSaveFailed'));
+  }
+  await waitUntilIdle(context);
+}

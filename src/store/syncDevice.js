@@ -1,0 +1,35 @@
+import { buildNotificationPlan } from '../notifications/buildNotificationPlan';
+import { listObsoleteIds } from '../notifications/listObsoleteIds';
+import { getCurrentInstant } from '../utils/clock';
+import { runOrLogError } from '../utils/logError';
+
+async function applyNotificationPlan({ getState, setState, services, notificationSync }) {
+  const notificationPermission = await services.notifier.getPermission();
+  setState({ notificationPermission });
+
+  const state = getState();
+  if (state.status === 'onboarding') {
+    await services.notifier.cancelAll();
+    return;
+  }
+  const now = getCurrentInstant();
+  const plan = notificationPermission === 'granted' ? buildNotificationPlan(state, now) : [];
+  const plannedItems = plan.map(({ id, fireAt, textKey }) => ({
+    id,
+    fireAt,
+    text: state.formatter.t(textKey),
+  }));
+  await notificationSync.syncNotifications(plannedItems, listObsoleteIds(state, now));
+}
+
+/**
+ * Brings everything outside the app in line with the state. It never rejects: the write that
+ * triggered it is already stored, and the next sync retries.
+ */
+export function syncDevice(context) {
+  return context.enqueueSyncTask(async () => {
+    // Unreadable data leaves the existing reminders in place.
+    if (['loading', 'recovery'].includes(context.getState().status)) return;
+    await runOrLogError('syncNotifications', () => applyNotificationPlan(context));
+  });
+}
