@@ -49,3 +49,9 @@ export function getWallClock(instant, utcOffsetMin = getUtcOffsetMin(instant)) {
   const shiftedInstant = addMinutes(instant, utcOffsetMin);
   return { date: shiftedInstant.slice(0, 10), time: shiftedInstant.slice(11, 16) };
 }
+
+/** Splits a duration for display. Up to 60 minutes stay minutes. */
+export function splitDuration(durationMin) {
+  if (durationMin <= 60) return { hours: 0, minutes: durationMin };
+  return { hours: Math.floor(durationMin / 60), minutes: durationMin % 60 };
+}

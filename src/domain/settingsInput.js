@@ -1,5 +1,4 @@
-// Field parsers: each takes the typed text and `{ decimalSeparator, parsedValues, inputValues }`,
-// and returns the value or throws a ValidationError.
+// Field parsers for parseFields.js.
 import { MAX_DOSE_MCG, MAX_GAP_MIN, MAX_TSH_BAND_LIMIT, MIN_DOSE_MCG } from '../constants/limits';
 import { parseDecimalInput } from './decimalInput';
 import { ValidationError } from './ValidationError';

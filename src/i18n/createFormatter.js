@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/de';
 import 'dayjs/locale/es';
 import { i18n } from '.';
-import { getWallClock } from '../domain/dates';
+import { getWallClock, splitDuration } from '../domain/dates';
 import { getDatePatterns } from './datePatterns';
 
 /** The one place where values become text, for screens, notifications, widgets and the report. */
@@ -53,8 +53,8 @@ export function createFormatter(locale) {
   }
 
   function formatDuration(durationMin) {
-    if (durationMin <= 60) return t('common.duration.minutes', { minutes: durationMin });
-    const parts = { hours: Math.floor(durationMin / 60), minutes: durationMin % 60 };
+    const parts = splitDuration(durationMin);
+    if (parts.hours === 0) return t('common.duration.minutes', parts);
     return t(parts.minutes === 0 ? 'common.duration.hours' : 'common.duration.hoursMinutes', parts);
   }
 

@@ -62,7 +62,9 @@ export function createRecordStore({ storage, createId }) {
 
     const manifest = parseJson(manifestText, 'manifest');
     assertSupportedVersion(manifest?.schemaVersion);
-    keyPrefix = getGenerationPrefix(validateRecord(manifestSchema, manifest, 'manifest').generation);
+    keyPrefix = getGenerationPrefix(
+      validateRecord(manifestSchema, manifest, 'manifest').generation,
+    );
 
     const journalText = await storage.getItem(keyPrefix + JOURNAL_RECORD);
     journalRecords = parseRecord(journalSchema, journalText ?? '[]', JOURNAL_RECORD);

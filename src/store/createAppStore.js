@@ -25,5 +25,6 @@ export function createAppStore(services) {
     Object.entries(actionFunctions).map(([name, action]) => [name, action.bind(null, context)]),
   );
   actions.refreshLocale();
+  services.notifier.subscribeToActions(actions.applyNotificationAction);
   return { ...store, actions };
 }

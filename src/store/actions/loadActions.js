@@ -7,8 +7,11 @@ export function ensureLoaded(context) {
   return context.enqueueStorageTask(() => loadLaunchDataOnce(context));
 }
 
-export function reloadData(context) {
-  return context.enqueueStorageTask(() => loadLaunchData(context));
+/** Reads the stored data again; rejects if it is still unreadable. */
+export async function reloadData(context) {
+  await context.enqueueStorageTask(() => loadLaunchData(context));
+  const { status, recoveryReason } = context.getState();
+  if (status === 'recovery') throw new Error(`Reload failed with recoveryReason ${recoveryReason}`);
 }
 
 /** Loads the next batch of history, newest first. */

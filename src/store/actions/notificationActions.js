@@ -1,4 +1,4 @@
-import { logError, runOrLogError } from '../../utils/logError';
+import { runOrLogError } from '../../utils/logError';
 import { syncDevice } from '../syncDevice';
 import { markDoseTaken } from './doseActions';
 import { waitUntilIdle } from './lifecycleActions';
@@ -25,8 +25,9 @@ export async function applyNotificationAction(context, { actionId, deliveredAt }
   try {
     await markDoseTaken(context, { source: 'lock', actionId });
   } catch (error) {
-    logError('applyNotificationAction', error);
     showToast(context, 'error', formatter.t('errors.doseSaveFailed'));
+    // The rejection makes the notifier leave the reminder on screen.
+    throw error;
   }
   await waitUntilIdle(context);
 }

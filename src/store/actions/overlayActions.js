@@ -1,3 +1,5 @@
+import { getTopModal } from '../selectors';
+
 function updateModal({ setState }, key, changes) {
   setState(({ modals }) => ({
     modals: modals.map((modal) => (modal.key === key ? { ...modal, ...changes } : modal)),
@@ -6,12 +8,10 @@ function updateModal({ setState }, key, changes) {
 
 /** Pushes the screen `name` from navigation/modalScreens.js; it receives `params` as props. */
 export function openModal({ getState, setState, services }, name, params = {}) {
-  const { modals } = getState();
-  const topModal = modals.findLast(({ isClosing }) => !isClosing);
   // A double tap opens one modal.
-  if (topModal?.name === name) return;
+  if (getTopModal(getState())?.name === name) return;
   const modal = { key: services.createId(), name, params, isClosing: false, isDirty: false };
-  setState({ modals: [...modals, modal] });
+  setState(({ modals }) => ({ modals: [...modals, modal] }));
 }
 
 /** Starts the exit transition; ModalHost calls `removeModal` when it ends. */
@@ -21,8 +21,8 @@ export function closeModal(context, key) {
 
 /** Closes the top modal, asking first if it holds unsaved input. */
 export function dismissTopModal(context) {
-  const { modals, formatter } = context.getState();
-  const topModal = modals.findLast(({ isClosing }) => !isClosing);
+  const { formatter } = context.getState();
+  const topModal = getTopModal(context.getState());
   if (!topModal) return;
   if (!topModal.isDirty) {
     closeModal(context, topModal.key);
@@ -52,4 +52,8 @@ export function showToast({ setState }, type, message) {
 
 export function clearToast({ setState }) {
   setState({ toast: null });
+}
+
+export function removeAllModals({ setState }) {
+  setState({ modals: [] });
 }

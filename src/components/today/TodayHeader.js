@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppState, useFormatter, useSettings } from '../../context/AppContext';
+import { useCalendarDate } from '../../hooks/useCurrentTime';
+import { getLoadedStreak } from '../../store/selectors';
+import { AppIcon } from '../common/AppIcon';
+import { Badge } from '../common/Badge';
+import { Text } from '../common/Text';
+
+const MIN_VISIBLE_STREAK = 2;
+
+export function TodayHeader({ doseDate }) {
+  const { t } = useTranslation();
+  const { formatDate, formatDateTitle } = useFormatter();
+  const { mode } = useSettings();
+  const streak = useAppState((state) => getLoadedStreak(state, doseDate));
+  const isAfterMidnight = useCalendarDate() !== doseDate;
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <AppIcon />
+        <View style={styles.title}>
+          <Text role="heading" variant="heading" color="primary">
+            {t(`today.title.${mode}`)}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {isAfterMidnight
+              ? t('today.nightDose', { weekday: formatDate(doseDate, 'weekday') })
+              : formatDateTitle(doseDate, 'full')}
+          </Text>
+        </View>
+      </View>
+      {streak >= MIN_VISIBLE_STREAK && (
+        <Badge
+          label={t('today.streak', { count: streak })}
+          icon="leaf"
+          background="surface"
+          border="border"
+          style={styles.streak}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1, gap: 10 },
+  title: { flexShrink: 1 },
+  streak: { paddingHorizontal: 12, paddingVertical: 8 },
+});
