@@ -1,0 +1,13 @@
+import { createFakeLocale } from '../locale.fake';
+import { createBrowserFiles } from './createBrowserFiles';
+import { BrowserDateTimePicker, BrowserWebView } from './nativeViews';
+
+/** The stand-ins that use the browser's own facilities. */
+export function createBrowserServices() {
+  return {
+    DateTimePicker: BrowserDateTimePicker,
+    files: createBrowserFiles(),
+    locale: createFakeLocale(new Intl.DateTimeFormat().resolvedOptions().locale),
+    WebView: BrowserWebView,
+  };
+}
