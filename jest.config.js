@@ -38,20 +38,21 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.mjs$': 'babel-jest' },
-    setupFilesAfterEnv: ['<rootDir>/test/setupClock.js', '<rootDir>/test/setupPlatform.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/setupTests.js', '<rootDir>/test/setupPlatform.js'],
     testMatch: PLATFORM_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
     testPathIgnorePatterns: [`\\.${platform === 'ios' ? 'android' : 'ios'}\\.test\\.js$`],
   };
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first render of a worker also transpiles React Native.
+  testTimeout: 240_000,
   projects: [
     {
       ...sharedConfig,
       displayName: 'logic',
       transform: { '\\.m?js$': 'babel-jest' },
-      setupFilesAfterEnv: ['<rootDir>/test/setupClock.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/setupTests.js'],
       testMatch: ['<rootDir>/**/*.test.js'],
       testPathIgnorePatterns: [
         '/node_modules/',

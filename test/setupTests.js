@@ -2,3 +2,7 @@
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-11T06:30') });
 });
+
+afterEach(() => {
+  console.warn.mockRestore?.();
+});

@@ -1,0 +1,41 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { TRANSLATIONS } from '.';
+
+function flattenMessages(messages, keyPrefix = '') {
+  return Object.entries(messages).flatMap(([key, value]) =>
+    typeof value === 'string'
+      ? [[keyPrefix + key, value]]
+      : flattenMessages(value, `${keyPrefix}${key}.`),
+  );
+}
+
+function mapPlaceholdersByKey(language) {
+  const entries = flattenMessages(TRANSLATIONS[language]).map(([key, text]) => [
+    key,
+    [...new Set(text.match(/{{\w+}}|\${\w+}|<\w+>/g))].sort(),
+  ]);
+  return Object.fromEntries(entries);
+}
+
+function listLiteralKeysInSource() {
+  const sourceDirectory = path.dirname(__dirname);
+  const keyPattern = /(?<=\bt\(\s*')[\w.]+(?=')|(?<=')errors\.\w+(?=')/g;
+  return fs
+    .readdirSync(sourceDirectory, { recursive: true })
+    .filter((fileName) => fileName.endsWith('.js') && !fileName.endsWith('.test.js'))
+    .flatMap(
+      (fileName) =>
+        fs.readFileSync(path.join(sourceDirectory, fileName), 'utf8').match(keyPattern) ?? [],
+    );
+}
+
+test.each(['de', 'es'])('%s has the keys and placeholders of en', (language) => {
+  expect(mapPlaceholdersByKey(language)).toEqual(mapPlaceholdersByKey('en'));
+});
+
+test('every literal key in the source exists in en', () => {
+  const messages = mapPlaceholdersByKey('en');
+  const isDefined = (key) => key in messages || `${key}_other` in messages;
+  expect(listLiteralKeysInSource().filter((key) => !isDefined(key))).toEqual([]);
+});
