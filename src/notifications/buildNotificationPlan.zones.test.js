@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildData, buildDoseLog } from '../../test/builders';
 import { addDays, getUtcOffsetMin } from '../domain/dates';
 import { getDoseDate } from '../domain/doseDate';

@@ -1,8 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SCREEN_MARGIN } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { FormScrollView } from './FormScrollView';
 import { HeroGradient } from './HeroGradient';
 
 // The gradient is horizontal, so the fixed strip behind the status bar joins the scrolling hero.
@@ -16,16 +17,16 @@ export function HeroLayout({ hero, footer, children }) {
     <KeyboardAvoidingView behavior="padding" style={[styles.container, sheetColor]}>
       <StatusBar style="light" />
       <HeroGradient end={GRADIENT_END} style={{ height: insets.top }} />
-      <ScrollView
+      <FormScrollView
         bounces={false}
-        keyboardShouldPersistTaps="handled"
+
         contentContainerStyle={styles.scrollContent}
       >
         <HeroGradient end={GRADIENT_END} style={styles.hero}>
           {hero}
         </HeroGradient>
         <View style={[styles.sheet, sheetColor]}>{children}</View>
-      </ScrollView>
+      </FormScrollView>
       <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SCREEN_MARGIN) }]}>
         {footer}
       </View>

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SCREEN_MARGIN } from '../../constants/theme';
@@ -8,6 +8,7 @@ import { useActions } from '../../context/AppContext';
 import { useCurrentModal } from '../../context/ModalContext';
 import { useSlideInStyle } from '../../hooks/useSlideInStyle';
 import { useTheme } from '../../hooks/useTheme';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -55,9 +56,7 @@ export function Sheet({ title, subtitle, footer, isDirty = false, isFullHeight, 
         {isFullHeight ? (
           children
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>

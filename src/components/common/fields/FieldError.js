@@ -1,16 +1,22 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useRevealView } from '../FormScrollView';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 export function FieldError({ message }) {
+  const viewRef = useRef(null);
+  const revealView = useRevealView();
+
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (!message) return;
+    AccessibilityInfo.announceForAccessibility(message);
+    revealView(viewRef);
+  }, [message, revealView]);
 
   if (!message) return null;
   return (
-    <View style={styles.row}>
+    <View ref={viewRef} collapsable={false} style={styles.row}>
       <Icon name="alert-circle" size={16} color="danger" />
       <Text role="alert" variant="caption" color="danger" style={styles.message}>
         {message}

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { FONTS } from '../../../constants/theme';
 import { useTheme } from '../../../hooks/useTheme';
+import { useRevealView } from '../FormScrollView';
 import { MAX_FONT_SCALE, Text } from '../Text';
 import { useInputBoxStyle } from './useInputBoxStyle';
 
@@ -11,14 +12,22 @@ export function FormInput({ field, label, unit, isNumeric, style, inputStyle, ..
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle({ isFocused, hasError: Boolean(errorMessage) });
+  const boxRef = useRef(null);
+  const revealView = useRevealView();
+
+  function startEditing() {
+    setIsFocused(true);
+    revealView(boxRef);
+  }
+
   return (
-    <View style={[boxStyle, style]}>
+    <View ref={boxRef} style={[boxStyle, style]}>
       <TextInput
         ref={registerInput}
         aria-label={label}
         value={value}
         onChangeText={setValue}
-        onFocus={() => setIsFocused(true)}
+        onFocus={startEditing}
         onBlur={() => setIsFocused(false)}
         inputMode={isNumeric ? 'decimal' : 'text'}
         // The iOS decimal pad has no return key; this adds a Done bar above it.
