@@ -1,4 +1,5 @@
 import { createFakeServices } from '../dev/createFakeServices';
+import { grantLifetimePro } from '../dev/scenarios/grantLifetimePro';
 import { seedServices } from '../dev/scenarios/loadScenario';
 import { createAppStore } from '../src/store/createAppStore';
 import { buildData, setLocalTime } from './builders';
@@ -7,13 +8,15 @@ import { buildData, setLocalTime } from './builders';
  * @param {object | null} [options.data] The stored data; null for a fresh install.
  * @param {string} [options.now] The local time to start at.
  * @param {object} [options.deviceState] Overrides of the fakes' state.
+ * @param {boolean} [options.isPro] Grants lifetime Pro.
  * Other options replace the service of that name.
  */
 export async function createTestServices(options = {}) {
-  const { data = buildData(), now, deviceState = {}, ...serviceOverrides } = options;
+  const { data = buildData(), now, isPro, deviceState = {}, ...serviceOverrides } = options;
   if (now) setLocalTime(now);
   const services = createFakeServices(serviceOverrides);
   await seedServices(services, data);
+  if (isPro) await grantLifetimePro(services);
   services.deviceState.setState(deviceState);
   services.storage.writtenKeys.length = 0;
   return services;

@@ -1,8 +1,11 @@
 import { useEffect, useState } from 'react';
+import { BillingControls } from './BillingControls';
+import { HealthControls } from './HealthControls';
 import { NotificationControls } from './NotificationControls';
 import './panel.css';
 import { ScenarioControls } from './ScenarioControls';
 import { StorageControls } from './StorageControls';
+import { SurfaceControls } from './SurfaceControls';
 
 const MIN_PANEL_WIDTH = 800;
 const CONNECT_EVENT = 'devservicesready';
@@ -49,6 +52,9 @@ export function PanelPage({ initialRequest }) {
         {services && (
           <>
             <NotificationControls services={services} />
+            <SurfaceControls services={services} />
+            <BillingControls services={services} />
+            <HealthControls services={services} />
             <StorageControls services={services} />
           </>
         )}

@@ -2,7 +2,7 @@ import { SYMPTOM_CODES } from '../constants/symptoms';
 import { sortByFields } from '../utils/sortByFields';
 import { getMonth, recordEdit, updateMonth } from './months';
 
-function getEditKey({ date, symptom }) {
+export function getSymptomEditKey({ date, symptom }) {
   return `${date}:${symptom}`;
 }
 
@@ -28,7 +28,7 @@ export function getSymptomCodes(months, date) {
 }
 
 export function getSymptomEditedAt(months, symptomDay) {
-  return getMonth(months, symptomDay.date).lastEditedAt[getEditKey(symptomDay)] ?? null;
+  return getMonth(months, symptomDay.date).lastEditedAt[getSymptomEditKey(symptomDay)] ?? null;
 }
 
 export function upsertSymptomLog(months, symptomLog) {
@@ -40,6 +40,6 @@ export function upsertSymptomLog(months, symptomLog) {
 export function removeSymptomLog(months, symptomDay, editedAt) {
   const { date } = symptomDay;
   const symptomLogs = listOtherSymptomLogs(months, symptomDay);
-  const edit = { date, editKey: getEditKey(symptomDay), editedAt };
+  const edit = { date, editKey: getSymptomEditKey(symptomDay), editedAt };
   return recordEdit(updateMonth(months, date, { symptomLogs }), edit);
 }

@@ -26,13 +26,18 @@ export function useCurrentTime() {
   return getCurrentInstant();
 }
 
+/** The primitive that `selectValue(now)` returns. Re-renders the caller only when it changes. */
+export function useTimeSelector(selectValue) {
+  return useSyncExternalStore(subscribeToClock, () => selectValue(getCurrentInstant()));
+}
+
 /** Re-renders the caller at midnight. */
 export function useCalendarDate() {
-  return useSyncExternalStore(subscribeToClock, () => getCalendarDate(getCurrentInstant()));
+  return useTimeSelector(getCalendarDate);
 }
 
 /** Re-renders the caller at the rollover: midnight, or 04:00 in bedtime mode. */
 export function useDoseDate() {
   const mode = useAppState((state) => state.settings.mode);
-  return useSyncExternalStore(subscribeToClock, () => getDoseDate(getCurrentInstant(), mode));
+  return useTimeSelector((now) => getDoseDate(now, mode));
 }

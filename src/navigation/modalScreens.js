@@ -6,9 +6,21 @@ import { MealSheet } from '../screens/modals/MealSheet';
 import { ScheduleSheet } from '../screens/modals/ScheduleSheet';
 import { SourceSheet } from '../screens/modals/SourceSheet';
 import { TshBandSheet } from '../screens/modals/TshBandSheet';
+import { EXPORT_MODALS } from './modals/exportModals';
+import { HISTORY_MODALS } from './modals/historyModals';
+import { LAB_MODALS } from './modals/labModals';
+import { PAYWALL_MODALS } from './modals/paywallModals';
+import { SETTINGS_MODALS } from './modals/settingsModals';
+import { SHORTCUT_MODALS } from './modals/shortcutModals';
 
 /** The names that `openModal(name, params)` accepts. */
 export const MODAL_SCREENS = {
+  ...LAB_MODALS,
+  ...HISTORY_MODALS,
+  ...SETTINGS_MODALS,
+  ...EXPORT_MODALS,
+  ...PAYWALL_MODALS,
+  ...SHORTCUT_MODALS,
   browser: BrowserSheet,
   confirm: ConfirmDialog,
   doseTime: DoseTimeSheet,

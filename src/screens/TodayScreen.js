@@ -1,9 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
+import { ListGroup } from '../components/common/ListGroup';
 import { Screen } from '../components/common/Screen';
+import { DoseChangesRow } from '../components/doseChanges/DoseChangesRow';
 import { DoseCard } from '../components/today/DoseCard';
 import { DoseCountdowns } from '../components/today/DoseCountdowns';
+import { HealthSection } from '../components/today/HealthSection';
+import { LatestTshSection } from '../components/today/LatestTshSection';
 import { MealCountdown } from '../components/today/MealCountdown';
+import { SymptomSection } from '../components/today/SymptomSection';
 import { TodayHeader } from '../components/today/TodayHeader';
 import { useSettings } from '../context/AppContext';
 import { useDoseDate } from '../hooks/useCurrentTime';
@@ -20,6 +25,12 @@ export function TodayScreen() {
       <TodayHeader doseDate={doseDate} />
       <DoseCard doseDate={doseDate} />
       {mode === 'bedtime' ? <MealCountdown /> : <DoseCountdowns />}
+      <SymptomSection />
+      <LatestTshSection />
+      <HealthSection />
+      <ListGroup>
+        <DoseChangesRow tone="breakfast" />
+      </ListGroup>
     </Screen>
   );
 }

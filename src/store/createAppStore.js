@@ -25,6 +25,6 @@ export function createAppStore(services) {
     Object.entries(actionFunctions).map(([name, action]) => [name, action.bind(null, context)]),
   );
   actions.refreshLocale();
-  services.notifier.subscribeToActions(actions.applyNotificationAction);
+  actions.subscribeToDevice();
   return { ...store, actions };
 }

@@ -16,6 +16,8 @@ export const INITIAL_STATE = {
   recoveryReason: null,
   /** Stored months that are not in `months` yet, oldest first. */
   unloadedMonthKeys: [],
+  /** The cached `{ pro, plan, expiresAt, checkedAt }`; null when there is none. */
+  entitlement: null,
   isForeground: false,
   /** @type {'granted' | 'denied' | 'undetermined' | null} null until the first read. */
   notificationPermission: null,

@@ -2,6 +2,7 @@ import { buildNotificationPlan } from '../notifications/buildNotificationPlan';
 import { listObsoleteIds } from '../notifications/listObsoleteIds';
 import { getCurrentInstant } from '../utils/clock';
 import { runOrLogError } from '../utils/logError';
+import { buildSnapshot } from '../widgets/buildSnapshot';
 
 async function applyNotificationPlan({ getState, setState, services, notificationSync }) {
   const notificationPermission = await services.notifier.getPermission();
@@ -22,6 +23,12 @@ async function applyNotificationPlan({ getState, setState, services, notificatio
   await notificationSync.syncNotifications(plannedItems, listObsoleteIds(state, now));
 }
 
+async function publishSnapshot({ getState, services }) {
+  const snapshot = buildSnapshot(getState(), getCurrentInstant());
+  await runOrLogError('widgets.publishSnapshot', () => services.widgets.publishSnapshot(snapshot));
+  await runOrLogError('watch.publishSnapshot', () => services.watch.publishSnapshot(snapshot));
+}
+
 /**
  * Brings everything outside the app in line with the state. It never rejects: the write that
  * triggered it is already stored, and the next sync retries.
@@ -31,5 +38,6 @@ export function syncDevice(context) {
     // Unreadable data leaves the existing reminders in place.
     if (['loading', 'recovery'].includes(context.getState().status)) return;
     await runOrLogError('syncNotifications', () => applyNotificationPlan(context));
+    await publishSnapshot(context);
   });
 }

@@ -4,6 +4,7 @@ import { useActions, useFormatter, useSettings } from '../../context/AppContext'
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
+import { DoseChangesRow } from '../doseChanges/DoseChangesRow';
 import { MODE_ICONS } from './ScheduleFields';
 
 export function RoutineSection() {
@@ -30,6 +31,7 @@ export function RoutineSection() {
           subtitle={gapTexts.join(', ')}
           onPress={() => openModal('gaps')}
         />
+        <DoseChangesRow />
         <ListRow
           icon="locate"
           title={t('settings.band.title')}

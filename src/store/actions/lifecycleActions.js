@@ -3,8 +3,13 @@ import { i18n } from '../../i18n';
 import { createFormatter } from '../../i18n/createFormatter';
 import { resolveLocale } from '../../i18n/resolveLocale';
 import { runOrLogError } from '../../utils/logError';
-import { syncDevice } from '../syncDevice';
-import { ensureLoaded, reloadData } from './loadActions';
+import { refreshEntitlement, subscribeToBilling } from './billingActions';
+import { processPendingEvents } from './eventActions';
+import { reloadData } from './loadActions';
+import { applyNotificationAction } from './notificationActions';
+import { publishSearchItems, subscribeToSearch } from './searchActions';
+import { publishShortcuts, subscribeToShortcuts } from './shortcutActions';
+import { applyWidgetRequest } from './widgetActions';
 
 function removeStaleRecords({ enqueueStorageTask, getState, repository }) {
   return enqueueStorageTask(async () => {
@@ -20,12 +25,26 @@ export function refreshLocale({ getState, setState, services }) {
   setState({ formatter: createFormatter(locale) });
 }
 
+/** Connects the services' events for the life of the process, with or without a screen. */
+export function subscribeToDevice(context) {
+  const { eventQueue, notifier, widgets } = context.services;
+  notifier.subscribeToActions((response) => applyNotificationAction(context, response));
+  eventQueue.subscribeToArrivals(() => processPendingEvents(context));
+  widgets.subscribeToRequests((request) => applyWidgetRequest(context, request));
+  subscribeToBilling(context);
+  subscribeToSearch(context);
+  subscribeToShortcuts(context);
+}
+
 /** Runs on launch and on each return to the foreground. */
 export async function enterForeground(context) {
   context.setState({ isForeground: true });
   refreshLocale(context);
-  await ensureLoaded(context);
-  await syncDevice(context);
+  // Not awaited: the app store may be slow or unreachable.
+  refreshEntitlement(context);
+  await processPendingEvents(context);
+  await runOrLogError('publishSearchItems', () => publishSearchItems(context));
+  await runOrLogError('publishShortcuts', () => publishShortcuts(context));
   await removeStaleRecords(context);
 }
 
@@ -36,10 +55,4 @@ export function leaveForeground({ setState }) {
 export async function retryLaunch(context) {
   await reloadData(context);
   await enterForeground(context);
-}
-
-/** Resolves when queued writes and their syncs are finished. A background task must await it. */
-export async function waitUntilIdle({ enqueueStorageTask, enqueueSyncTask }) {
-  await enqueueStorageTask(() => {});
-  await enqueueSyncTask(() => {});
 }

@@ -38,3 +38,9 @@ export async function shareRawData(context) {
     mimeType: 'application/json',
   });
 }
+
+/** Resolves when queued writes and their syncs are finished. A background task must await it. */
+export async function waitUntilIdle({ enqueueStorageTask, enqueueSyncTask }) {
+  await enqueueStorageTask(() => {});
+  await enqueueSyncTask(() => {});
+}

@@ -1,8 +1,7 @@
 import { runOrLogError } from '../../utils/logError';
 import { syncDevice } from '../syncDevice';
 import { markDoseTaken } from './doseActions';
-import { waitUntilIdle } from './lifecycleActions';
-import { ensureLoaded } from './loadActions';
+import { ensureLoaded, waitUntilIdle } from './loadActions';
 import { showToast } from './overlayActions';
 
 export async function requestNotificationPermission(context) {

@@ -1,0 +1,3 @@
+export function SurfaceControls() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DoseChangesRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HealthSettingsSection() {
+  return null;
+}

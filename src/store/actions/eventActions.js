@@ -1,0 +1,48 @@
+import { getMonthKey } from '../../domain/dates';
+import { mergeEvents } from '../../domain/mergeEvents';
+import { parseRecord } from '../../storage/parseRecord';
+import { pendingEventSchema } from '../../storage/pendingEventSchema';
+import { getCurrentInstant } from '../../utils/clock';
+import { logError, runOrLogError } from '../../utils/logError';
+import { syncDevice } from '../syncDevice';
+import { updateMonths } from '../updateData';
+import { ensureLoaded } from './loadActions';
+import { checkRatingPrompt } from './ratingActions';
+
+function parseValidEvents(queueItems) {
+  return queueItems.flatMap(({ key, text }) => {
+    try {
+      return [parseRecord(pendingEventSchema, text, key)];
+    } catch (error) {
+      logError('parseValidEvents', error);
+      return [];
+    }
+  });
+}
+
+async function mergeQueuedEvents(context) {
+  const { eventQueue } = context.services;
+  const { status } = context.getState();
+  // Events wait in the queue until the stored data is readable again.
+  if (status === 'recovery') return;
+  const queueItems = await eventQueue.readEvents();
+  if (queueItems.length === 0) return;
+
+  const events = status === 'ready' ? parseValidEvents(queueItems) : [];
+  // One write a month. No journal is needed: after an interruption the merge simply repeats.
+  for (const monthKey of new Set(events.map(({ date }) => getMonthKey(date)))) {
+    const monthEvents = events.filter(({ date }) => getMonthKey(date) === monthKey);
+    await updateMonths(context, [monthEvents[0].date], (state) =>
+      mergeEvents(state, monthEvents, getCurrentInstant()),
+    );
+  }
+  await eventQueue.removeEvents(queueItems.map(({ key }) => key));
+}
+
+/** Merges entries made outside the app and syncs the device. A failure leaves them queued. */
+export async function processPendingEvents(context) {
+  await ensureLoaded(context);
+  await runOrLogError('mergeQueuedEvents', () => mergeQueuedEvents(context));
+  await syncDevice(context);
+  await checkRatingPrompt(context);
+}

@@ -1,0 +1,2 @@
+export function subscribeToSearch() {}
+export async function publishSearchItems() {}

@@ -1,0 +1,2 @@
+export function subscribeToShortcuts() {}
+export async function publishShortcuts() {}
