@@ -1,12 +1,10 @@
-import { ENTITLEMENT_KEY } from '../../src/storage/keys';
+import { buildEntitlement } from '../../src/domain/entitlement';
+import { writeEntitlementCache } from '../../src/storage/entitlementCache';
 import { getCurrentInstant } from '../../src/utils/clock';
 
-export async function grantLifetimePro({ storage }) {
-  const entitlement = {
-    pro: true,
-    plan: 'lifetime',
-    expiresAt: null,
-    checkedAt: getCurrentInstant(),
-  };
-  await storage.setItem(ENTITLEMENT_KEY, JSON.stringify(entitlement));
+/** Records the purchase in the billing fake too; otherwise the next refresh would revoke it. */
+export async function grantLifetimePro({ storage, deviceState }) {
+  const billingPurchases = [{ plan: 'lifetime', expiresAt: null }];
+  deviceState.setState({ billingPurchases });
+  await writeEntitlementCache(storage, buildEntitlement(billingPurchases, getCurrentInstant()));
 }

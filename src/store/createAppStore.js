@@ -20,6 +20,8 @@ export function createAppStore(services) {
     // Two serial queues, so that a slow notifier never delays a write.
     enqueueStorageTask: pLimit(1),
     enqueueSyncTask: pLimit(1),
+    // Orders billing responses, which can arrive out of order.
+    entitlementRevisions: { latest: 0, saved: 0 },
   };
   const actions = Object.fromEntries(
     Object.entries(actionFunctions).map(([name, action]) => [name, action.bind(null, context)]),
