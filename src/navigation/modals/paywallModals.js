@@ -1,1 +1,4 @@
-export const PAYWALL_MODALS = {};
+import { PaywallScreen } from '../../screens/modals/PaywallScreen';
+import { TermsSheet } from '../../screens/modals/TermsSheet';
+
+export const PAYWALL_MODALS = { paywall: PaywallScreen, terms: TermsSheet };
