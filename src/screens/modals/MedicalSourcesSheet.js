@@ -6,28 +6,58 @@ import { Section } from '../../components/common/Section';
 import { Sheet } from '../../components/common/Sheet';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
-import sources from '../../content/sources.json';
+import { getSource } from '../../content/getSource';
 import { useActions } from '../../context/AppContext';
 
-const PUBLISHERS = [...new Set(sources.map(({ publisher }) => publisher))];
+const SOURCE_TOPICS = [
+  {
+    name: 'gaps',
+    icon: 'hourglass-outline',
+    sourceIds: ['breakfast-gap', 'coffee-gap', 'mineral-gap', 'meal-gap'],
+  },
+  {
+    name: 'treatment',
+    icon: 'medkit-outline',
+    sourceIds: ['missed-dose', 'symptom-response-delay', 'pregnancy-consultation'],
+  },
+  {
+    name: 'tests',
+    icon: 'flask-outline',
+    sourceIds: ['tsh-retest-dose-change', 'tsh-retest-stable', 'biotin-interference'],
+  },
+  {
+    name: 'ranges',
+    icon: 'options-outline',
+    sourceIds: [
+      'range-variation',
+      'tsh-range',
+      'ft4-range',
+      'ft4-range-us',
+      'ft3-range',
+      'ft3-range-us',
+      'tpo-range',
+    ],
+  },
+];
 
-function SourceRow({ source }) {
+function SourceRow({ sourceId }) {
   const { t } = useTranslation();
   const { openModal } = useActions();
-  const statement = t(`statements.${source.id}`);
+  const { publisher } = getSource(sourceId);
+  const statement = t(`statements.${sourceId}`);
   return (
     <Touchable
-      aria-label={`${statement} ${source.title}`}
-      onPress={() => openModal('browser', { sourceId: source.id })}
+      aria-label={`${statement} ${publisher}`}
+      onPress={() => openModal('browser', { sourceId })}
       style={styles.row}
     >
-      <View style={styles.text}>
-        <Text>{statement}</Text>
-        <Text variant="caption" color="textMuted">
-          {source.title}
+      <Text>{statement}</Text>
+      <View style={styles.link}>
+        <Text variant="captionStrong" color="primary" style={styles.publisher}>
+          {publisher}
         </Text>
+        <Icon name="open-outline" size={17} />
       </View>
-      <Icon name="open-outline" color="textMuted" />
     </Touchable>
   );
 }
@@ -36,14 +66,12 @@ export function MedicalSourcesSheet() {
   const { t } = useTranslation();
   return (
     <Sheet title={t('about.sources.title')} subtitle={t('about.sources.hint')}>
-      {PUBLISHERS.map((publisher) => (
-        <Section key={publisher} icon="library-outline" title={publisher}>
+      {SOURCE_TOPICS.map(({ name, icon, sourceIds }) => (
+        <Section key={name} icon={icon} title={t(`about.sources.topics.${name}`)}>
           <ListGroup>
-            {sources
-              .filter((source) => source.publisher === publisher)
-              .map((source) => (
-                <SourceRow key={source.id} source={source} />
-              ))}
+            {sourceIds.filter(getSource).map((sourceId) => (
+              <SourceRow key={sourceId} sourceId={sourceId} />
+            ))}
           </ListGroup>
         </Section>
       ))}
@@ -52,6 +80,7 @@ export function MedicalSourcesSheet() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
-  text: { flex: 1, gap: 4 },
+  row: { gap: 6, paddingVertical: 13 },
+  link: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  publisher: { flex: 1 },
 });
