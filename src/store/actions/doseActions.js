@@ -8,6 +8,7 @@ import { getLateDoseTargetDate } from '../../domain/lateDose';
 import { getCurrentInstant } from '../../utils/clock';
 import { updateMonths } from '../updateData';
 import { ensureLoaded } from './loadActions';
+import { checkRatingPrompt } from './ratingActions';
 
 function createDoseLog({ services }, state, { date, takenAt, source, doseMcg }) {
   return {
@@ -39,6 +40,8 @@ export async function markDoseTaken(context, { source = 'app', actionId } = {}) 
     const months = addDoseLog(state.months, doseLog);
     return actionId ? recordHandledAction(months, date, actionId) : months;
   });
+  // Not awaited: the mark's feedback must not wait for the app store.
+  if (isNew) checkRatingPrompt(context);
   return { doseLog: getDoseLog(context.getState().months, date), isNew };
 }
 

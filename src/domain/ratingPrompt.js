@@ -1,0 +1,13 @@
+import { getMinuteDifference } from './dates';
+import { getDoseDate } from './doseDate';
+import { getStreak } from './streak';
+
+const MIN_STREAK = 7;
+const PROMPT_INTERVAL_MIN = 120 * 24 * 60;
+
+export function isRatingPromptDue({ months, settings }, now) {
+  const { lastRatePromptAt, mode } = settings;
+  const hasRecentPrompt =
+    lastRatePromptAt !== null && getMinuteDifference(lastRatePromptAt, now) < PROMPT_INTERVAL_MIN;
+  return !hasRecentPrompt && getStreak(months, getDoseDate(now, mode)) >= MIN_STREAK;
+}
