@@ -5,6 +5,7 @@ import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { useActions, useAppState } from '../context/AppContext';
 import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useBackupPicker } from '../hooks/useBackupPicker';
 
 export function RecoveryScreen() {
   const { t } = useTranslation();
@@ -12,6 +13,7 @@ export function RecoveryScreen() {
   const recoveryReason = useAppState((state) => state.recoveryReason);
   const [retryLaunch, isRetrying] = useAsyncAction(actions.retryLaunch, 'recovery.retryFailed');
   const [shareRawData, isSharing] = useAsyncAction(actions.shareRawData, 'errors.shareFailed');
+  const [openBackupPicker, isPicking] = useBackupPicker();
 
   return (
     <Screen>
@@ -28,6 +30,12 @@ export function RecoveryScreen() {
             variant="outline"
             isBusy={isSharing}
             onPress={shareRawData}
+          />
+          <Button
+            label={t('backup.restore.action')}
+            variant="plain"
+            isBusy={isPicking}
+            onPress={openBackupPicker}
           />
         </View>
       </EmptyState>

@@ -23,8 +23,9 @@ export function parseJson(text, recordName) {
 export function validateRecord(schema, value, recordName) {
   const result = v.safeParse(schema, value, { abortEarly: true });
   if (result.success) return result.output;
-  const path = v.getDotPath(result.issues[0]) ?? 'its root';
-  throw new DataFormatError('invalidData', `Record ${recordName} is invalid at ${path}`);
+  const path = result.issues[0].path?.map(({ key }) => key) ?? [];
+  const message = `Record ${recordName} is invalid at ${path.join('.') || 'its root'}`;
+  throw new DataFormatError('invalidData', message, path);
 }
 
 export function parseRecord(schema, text, recordName) {

@@ -2,7 +2,7 @@
 import { addDays, getCalendarDate, getMonthKey } from '../domain/dates';
 import { DataFormatError } from '../storage/DataFormatError';
 import { getCurrentInstant } from '../utils/clock';
-import { logError } from '../utils/logError';
+import { logError, runOrLogError } from '../utils/logError';
 import { EMPTY_DATA } from './initialState';
 
 // Launch reads only recent months, so its time does not grow with the history.
@@ -22,12 +22,22 @@ function enterRecovery(context, error) {
   context.setState({ status: 'recovery', recoveryReason, modals: [] });
 }
 
+/**
+ * Runs after a deletion and on a launch with nothing stored, so that a launch completes an
+ * interrupted deletion. It must not run on foreground: returning from the document picker would
+ * delete the picked file.
+ */
+export async function enterOnboarding({ services, setState }) {
+  await runOrLogError('clearExports', () => services.files.clearExports());
+  setState({ ...EMPTY_DATA, unloadedMonthKeys: [], status: 'onboarding' });
+}
+
 export async function loadLaunchData(context) {
   const { repository, setState } = context;
   try {
     const stored = await repository.readProfile();
     if (!stored) {
-      setState({ ...EMPTY_DATA, unloadedMonthKeys: [], status: 'onboarding' });
+      await enterOnboarding(context);
       return;
     }
     const months = await repository.readMonths(selectLaunchMonthKeys(stored.monthKeys));

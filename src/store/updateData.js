@@ -1,5 +1,5 @@
 import { getMonthKey } from '../domain/dates';
-import { getReadyState, loadLaunchDataOnce, loadMonths } from './loadData';
+import { enterOnboarding, getReadyState, loadLaunchDataOnce, loadMonths } from './loadData';
 import { syncDevice } from './syncDevice';
 
 /**
@@ -40,5 +40,13 @@ export function replaceData(context, data) {
     await context.repository.replaceData(data);
     context.setState({ ...data, unloadedMonthKeys: [], status: 'ready' });
     syncDevice(context);
+  });
+}
+
+/** Deletes all stored data except the entitlement, and every exported file. */
+export function deleteData(context) {
+  return context.enqueueStorageTask(async () => {
+    await context.repository.deleteData();
+    await enterOnboarding(context);
   });
 }

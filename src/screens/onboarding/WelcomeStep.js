@@ -6,12 +6,14 @@ import { HeroLayout } from '../../components/common/HeroLayout';
 import { ListRow } from '../../components/common/ListRow';
 import { Logo } from '../../components/common/Logo';
 import { Text } from '../../components/common/Text';
+import { useBackupPicker } from '../../hooks/useBackupPicker';
 
 const FEATURE_ICONS = { mark: 'checkmark-circle', log: 'flask', privacy: 'lock-closed' };
 const MIN_TALL_SCREEN_HEIGHT = 780;
 
 export function WelcomeStep({ onAccept }) {
   const { t } = useTranslation();
+  const [openBackupPicker, isPicking] = useBackupPicker();
   const { height, fontScale } = useWindowDimensions();
   // On a short screen the disclaimer comes first, so that it is visible beside its Accept button.
   const isTall = height / fontScale >= MIN_TALL_SCREEN_HEIGHT;
@@ -35,9 +37,21 @@ export function WelcomeStep({ onAccept }) {
       <Text>{t('onboarding.disclaimer')}</Text>
     </Card>
   );
+  const footer = (
+    <>
+      <Button label={t('onboarding.accept')} onPress={onAccept} />
+      <Button
+        label={t('backup.restore.action')}
+        variant="plain"
+        isSmall
+        isBusy={isPicking}
+        onPress={openBackupPicker}
+      />
+    </>
+  );
 
   return (
-    <HeroLayout hero={hero} footer={<Button label={t('onboarding.accept')} onPress={onAccept} />}>
+    <HeroLayout hero={hero} footer={footer}>
       {!isTall && disclaimer}
       <View>
         {Object.entries(FEATURE_ICONS).map(([feature, icon]) => (
