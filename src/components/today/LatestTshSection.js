@@ -1,3 +1,79 @@
-export function LatestTshSection() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useActions, useAppState, useFormatter, useSettings } from '../../context/AppContext';
+import { getLatestLabResult } from '../../domain/labResults';
+import { compareTshToBand, hasTshBand } from '../../domain/tshBand';
+import { Card } from '../common/Card';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
+import { Measurement } from '../common/Measurement';
+import { Section } from '../common/Section';
+import { Text } from '../common/Text';
+import { BandBadge } from '../labs/BandBadge';
+import { BandComparison } from '../labs/BandComparison';
+
+function TshCard({ labResult }) {
+  const { t } = useTranslation();
+  const { formatLabValue } = useFormatter();
+  const settings = useSettings();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.valueRow}>
+        <Measurement value={formatLabValue(labResult)} unit={labResult.unit} />
+        <BandBadge bandPosition={compareTshToBand(labResult, settings)} />
+      </View>
+      <BandComparison labResult={labResult} />
+      {hasTshBand(settings) && (
+        <Text variant="caption" color="textMuted">
+          {t('labs.scale.explanation')}
+        </Text>
+      )}
+    </Card>
+  );
 }
+
+function NoResultCard() {
+  const { t } = useTranslation();
+  const { openModal } = useActions();
+  return (
+    <ListGroup>
+      <ListRow
+        icon="add"
+        title={t('labs.empty.addFirstTsh')}
+        subtitle={t('labs.empty.addFirstTshHint')}
+        onPress={() => openModal('labForm', { test: 'TSH' })}
+      />
+    </ListGroup>
+  );
+}
+
+export function LatestTshSection() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const labResult = useAppState((state) => getLatestLabResult(state.labResults, 'TSH'));
+  const dateText = labResult && (
+    <Text variant="caption" color="textMuted">
+      {formatDate(labResult.date)}
+    </Text>
+  );
+  return (
+    <Section
+      icon="flask-outline"
+      title={t('labs.latest', { name: t('labs.names.TSH') })}
+      accessory={dateText}
+    >
+      {labResult ? <TshCard labResult={labResult} /> : <NoResultCard />}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 5 },
+  valueRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
+  },
+});

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
 import { HeroCard } from '../../components/common/HeroCard';
 import { Measurement } from '../../components/common/Measurement';
 import { Sheet } from '../../components/common/Sheet';
 import { SourceBadge } from '../../components/common/SourceBadge';
 import { Text } from '../../components/common/Text';
+import { AddResultButton } from '../../components/labs/AddResultButton';
 import { LabStatements } from '../../components/labs/LabStatements';
 import { listTypicalRanges } from '../../content/labContent';
-import { useActions, useFormatter } from '../../context/AppContext';
+import { useFormatter } from '../../context/AppContext';
 
 function TypicalRangeCard({ typicalRange }) {
   const { t } = useTranslation();
@@ -23,16 +23,13 @@ function TypicalRangeCard({ typicalRange }) {
 
 export function LabInfoSheet({ test }) {
   const { t } = useTranslation();
-  const { openModal } = useActions();
   const name = t(`labs.names.${test}`);
   const fullName = t(`labs.fullNames.${test}`);
   return (
     <Sheet
       title={name}
       subtitle={fullName === name ? null : fullName}
-      footer={
-        <Button label={t('labs.add')} icon="add" onPress={() => openModal('labForm', { test })} />
-      }
+      footer={<AddResultButton test={test} />}
     >
       {listTypicalRanges(test).map((typicalRange) => (
         <TypicalRangeCard key={typicalRange.unit} typicalRange={typicalRange} />

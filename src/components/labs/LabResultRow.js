@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useActions, useFormatter, useSettings } from '../../context/AppContext';
+import { compareTshToBand, hasTshBand } from '../../domain/tshBand';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { BandBadge } from './BandBadge';
+
+const MIN_TEXT_WIDTH = 110;
+
+/** Opens the result's form. Under a date heading it names the test; otherwise it gives the date. */
+export function LabResultRow({ labResult, isGroupedByDate }) {
+  const { t } = useTranslation();
+  const { formatDate, formatLabValue, formatRange } = useFormatter();
+  const { openModal } = useActions();
+  const { fontScale } = useWindowDimensions();
+  const settings = useSettings();
+  const { test, unit, refLow, refHigh, date, note } = labResult;
+  const hasBadge = test === 'TSH' && hasTshBand(settings);
+  const bandPosition = hasBadge ? compareTshToBand(labResult, settings) : null;
+
+  const valueText = formatLabValue(labResult);
+  const title = isGroupedByDate ? `${t(`labs.names.${test}`)} ${valueText}` : valueText;
+  const dateText = formatDate(date, 'short');
+  const range = formatRange(refLow, refHigh);
+  const rangeText = range && t('labs.labRange', { range });
+  const details = [!isGroupedByDate && dateText, rangeText].filter(Boolean).join(' · ');
+  const bandText = bandPosition && t(`labs.band.${bandPosition}`);
+  const labelParts = [`${title} ${unit}`, dateText, rangeText, bandText, note];
+
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => openModal('labForm', { labResult })}
+      style={styles.row}
+    >
+      <View style={styles.content}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <Text variant="button">
+            {title}
+            <Text variant="caption" color="textMuted">{` ${unit}`}</Text>
+          </Text>
+          {Boolean(details) && (
+            <Text variant="caption" color="textMuted">
+              {details}
+            </Text>
+          )}
+          {Boolean(note) && (
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
+              {note}
+            </Text>
+          )}
+        </View>
+        <BandBadge bandPosition={bandPosition} isShort />
+      </View>
+      <Icon name="chevron-forward" size={17} color="textMuted" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 60, paddingVertical: 11 },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  text: { flexGrow: 1, flexShrink: 1 },
+});
