@@ -8,6 +8,9 @@ const EXPECTED_PERMISSIONS = [
   'android.permission.INTERNET',
   'android.permission.SCHEDULE_EXACT_ALARM',
   'android.permission.VIBRATE',
+  'android.permission.health.READ_RESTING_HEART_RATE',
+  'android.permission.health.READ_SLEEP',
+  'android.permission.health.READ_WEIGHT',
 ];
 const EXPECTED_BLOCKED_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../context/AppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { ListRow } from '../common/ListRow';
+import { useHealthProvider } from './useHealthProvider';
+
+/** Shows the system's permission prompt and calls `onAnswered` when it closes. */
+export function HealthConnectionRow({ onAnswered }) {
+  const { t } = useTranslation();
+  const { health } = useServices();
+  const { provider } = useHealthProvider();
+  const [requestPermission, isRequesting] = useAsyncAction(async () => {
+    await health.requestPermission();
+    await onAnswered();
+  }, 'health.connectFailed');
+  return (
+    <ListRow
+      icon="heart"
+      title={t('health.connect', { provider })}
+      subtitle={t('health.connectText')}
+      disabled={isRequesting}
+      onPress={requestPermission}
+    />
+  );
+}
