@@ -96,8 +96,8 @@ export function getBackdatedDoseDefaults(profile, date, now) {
   };
 }
 
-export function parseHistoryDate(date, calendarDate) {
-  if (date > calendarDate || date < `${MIN_YEAR}-01-01`) {
+export function parseHistoryDate(date, maximumDate) {
+  if (date > maximumDate || date < `${MIN_YEAR}-01-01`) {
     throw new ValidationError('history.dateJump.outOfRange', { params: { year: MIN_YEAR } });
   }
   return date;

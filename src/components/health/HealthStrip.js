@@ -13,8 +13,9 @@ import { Text } from '../common/Text';
 const ICONS = { weight: 'scale-outline', sleep: 'moon-outline', restingHR: 'heart-outline' };
 
 function formatSample({ type, value }, weightUnit, { t, formatDuration, formatNumber }) {
-  if (type === 'weight')
+  if (type === 'weight') {
     return `${formatNumber(convertWeight(value, weightUnit), 1)} ${weightUnit}`;
+  }
   if (type === 'sleep') return formatDuration(Math.round(value));
   return t('health.heartRate', { value: Math.round(value) });
 }
