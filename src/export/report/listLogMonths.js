@@ -1,0 +1,53 @@
+import { filterByRange } from '../../domain/dateRanges';
+import { addDays, getMonthKey } from '../../domain/dates';
+import { listEntries } from '../../domain/months';
+import { getObservedRange } from '../../domain/symptomDays';
+import { sortByFields } from '../../utils/sortByFields';
+
+function listLogDays(state, range) {
+  const daysByDate = new Map();
+
+  function ensureDay(date) {
+    if (!daysByDate.has(date)) {
+      const lists = {
+        doseLogs: [],
+        mealMarks: [],
+        symptomLogs: [],
+        labResults: [],
+        doseChanges: [],
+      };
+      daysByDate.set(date, { date, isObserved: false, ...lists });
+    }
+    return daysByDate.get(date);
+  }
+
+  const { startDate, endDate } = getObservedRange(state, range);
+  for (let date = startDate; date <= endDate; date = addDays(date, 1)) {
+    ensureDay(date).isObserved = true;
+  }
+  const entriesByListName = {
+    doseLogs: listEntries(state.months, 'doseLogs', range),
+    mealMarks: listEntries(state.months, 'mealMarks', range),
+    symptomLogs: listEntries(state.months, 'symptomLogs', range),
+    labResults: filterByRange(state.labResults, range),
+    doseChanges: filterByRange(state.doseChanges, range),
+  };
+  for (const [listName, entries] of Object.entries(entriesByListName)) {
+    for (const entry of entries) ensureDay(entry.date)[listName].push(entry);
+  }
+  return sortByFields([...daysByDate.values()], 'date').reverse();
+}
+
+/**
+ * The days of the daily log with their entries, as one list a month, newest first: every day of
+ * `range` since tracking began, and before that only the days with an entry.
+ */
+export function listLogMonths(state, range) {
+  const daysByMonthKey = {};
+  for (const day of listLogDays(state, range)) {
+    const monthKey = getMonthKey(day.date);
+    daysByMonthKey[monthKey] ??= [];
+    daysByMonthKey[monthKey].push(day);
+  }
+  return Object.values(daysByMonthKey);
+}

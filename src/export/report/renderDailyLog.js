@@ -1,0 +1,59 @@
+import { SYMPTOM_CODES } from '../../constants/symptoms';
+import { formatChangeTitle } from '../../i18n/insightsText';
+import { html } from './html';
+import { listLogMonths } from './listLogMonths';
+import { MISSING_VALUE, renderHeadedList, renderHeading, renderNote, DATE_STYLE } from './sections';
+
+function renderDose({ t, formatDoseLog }, { doseLogs: [doseLog], isObserved }) {
+  if (doseLog) return formatDoseLog(doseLog);
+  return html`<em>${isObserved ? t('report.log.notMarked') : MISSING_VALUE}</em>`;
+}
+
+function renderEvent(title, entry) {
+  return html`<p><strong>${title}</strong></p>
+    ${renderNote(entry)}`;
+}
+
+function renderEntries(formatter, { mealMarks, symptomLogs, labResults, doseChanges }) {
+  const { t, formatLabValue, formatTime } = formatter;
+  const symptomNames = SYMPTOM_CODES.filter((code) =>
+    symptomLogs.some(({ symptom }) => symptom === code),
+  ).map((code) => t(`symptoms.${code}`));
+  const mealTexts = mealMarks.map(({ at, utcOffsetMin }) =>
+    t('report.log.meal', { time: formatTime(at, utcOffsetMin) }),
+  );
+  return [
+    doseChanges.map((doseChange) => {
+      const change = formatChangeTitle(formatter, doseChange);
+      return renderEvent(t('report.log.doseChange', { change }), doseChange);
+    }),
+    labResults.map((labResult) => {
+      const name = t(`labs.names.${labResult.test}`);
+      return renderEvent(`${name} ${formatLabValue(labResult)} ${labResult.unit}`, labResult);
+    }),
+    [mealTexts, symptomNames].map((texts) => texts.length > 0 && html`<p>${texts.join(', ')}</p>`),
+  ];
+}
+
+// A block, because WebKit splits a table row of several lines across pages.
+function renderDay(formatter, day) {
+  return html`<div class="day unbreakable">
+    <div class="day-date">${formatter.formatDate(day.date, DATE_STYLE)}</div>
+    <div class="day-dose">${renderDose(formatter, day)}</div>
+    <div class="day-entries">${renderEntries(formatter, day)}</div>
+  </div>`;
+}
+
+export function renderDailyLog(state, range) {
+  const { formatter } = state;
+  const { t, formatDateTitle } = formatter;
+  const months = listLogMonths(state, range).map((days, index) => {
+    const headings = [
+      index === 0 && renderHeading(t('report.log.title'), t('report.log.order')),
+      html`<h3 class="month">${formatDateTitle(days[0].date, 'monthWithYear')}</h3>`,
+    ];
+    const rows = days.map((day) => renderDay(formatter, day));
+    return renderHeadedList(headings, rows);
+  });
+  return html`<section>${months}</section>`;
+}
