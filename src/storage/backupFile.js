@@ -53,11 +53,11 @@ function parseFileText(text) {
   // trim() also removes a byte order mark.
   const json = text.trim();
   if (json === '') throw new DataFormatError('emptyFile', 'Backup is empty');
-  if (!json.startsWith('{')) throw new DataFormatError('otherApp', 'Backup is not a JSON object');
   try {
     return JSON.parse(json);
   } catch {
-    throw new DataFormatError('invalidJson', 'Backup is not valid JSON');
+    const mayBeBackup = json.startsWith('{') || json.includes(`"${APP_MARKER}"`);
+    throw new DataFormatError(mayBeBackup ? 'invalidJson' : 'otherApp', 'Backup is not valid JSON');
   }
 }
 
@@ -67,7 +67,7 @@ function parseFileText(text) {
  */
 export async function readBackup(file) {
   const content = parseFileText(await readFileText(file));
-  if (content.app !== APP_MARKER) {
+  if (content?.app !== APP_MARKER) {
     throw new DataFormatError('otherApp', `Backup has another app marker; expected ${APP_MARKER}`);
   }
   assertSupportedVersion(content.schemaVersion);

@@ -32,6 +32,7 @@ describe('readBackup', () => {
     ['a file of whitespace', '\uFEFF\r\n', 'emptyFile'],
     ['a file truncated in its header', BACKUP_TEXT.slice(0, 5), 'invalidJson'],
     ['a file without its last byte', BACKUP_TEXT.slice(0, -1), 'invalidJson'],
+    ['a backup with text before it', `// January\n${BACKUP_TEXT}`, 'invalidJson'],
     ['the JSON of another app', '{"schemaVersion":9,"medicines":[]}', 'otherApp'],
     ['a JSON null', 'null', 'otherApp'],
     ['a CSV report', '\uFEFFtype,date\r\ndose,2027-01-11', 'otherApp'],
