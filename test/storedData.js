@@ -8,10 +8,12 @@ function selectData({ settings, labResults, doseChanges, months }) {
 export const BACKUP_TEXT = JSON.stringify(backup);
 export const BACKUP_DATA = selectData(backup);
 
-/** Everything that a restart of the app on `services` reads, older months included. */
+/** The data in the app's state, once older months are loaded. */
+export async function readAppData({ actions, getState }) {
+  const state = getState().status === 'onboarding' ? getState() : await actions.loadAllMonths();
+  return selectData(state);
+}
+
 export async function readDataAfterRelaunch(services) {
-  const { actions, getState } = await relaunchStore(services);
-  return selectData(
-    getState().status === 'onboarding' ? getState() : await actions.loadAllMonths(),
-  );
+  return readAppData(await relaunchStore(services));
 }
