@@ -9,6 +9,7 @@ function checkEntitlements(entitlements) {
 
 function checkInfoPlist(infoPlist) {
   assert.doesNotMatch(infoPlist, /<string>fetch<\/string>/, 'UIBackgroundModes contains fetch');
+  assert.match(infoPlist, /UIApplicationSceneManifest/, 'The iOS 27 SDK requires a scene manifest');
   assert.match(infoPlist, /UIUserInterfaceStyle<\/key>\s*<string>Automatic</);
   assert.match(
     infoPlist,

@@ -1,0 +1,72 @@
+// Builds Xcode string catalogues from the i18n files. Swift uses the i18n keys as its own keys.
+const path = require('node:path');
+
+const LOCALE_DIRECTORY = path.resolve(__dirname, '../../src/i18n/locales');
+const SOURCE_LANGUAGE = 'en';
+const NATIVE_TOPICS = ['intents', 'symptoms', 'widgets'];
+const PLACEHOLDER_PATTERN = /{{\w+}}/g;
+
+const readTopic = (language, topic) =>
+  require(path.join(LOCALE_DIRECTORY, language, `${topic}.json`));
+
+const createStringUnit = (value) => ({ stringUnit: { state: 'translated', value } });
+
+// Swift looks up "key \(time)" as "key %@". Arrays are phrases, which have their own catalogue.
+function listMessageEntries(key, message) {
+  if (Array.isArray(message)) return [];
+  if (typeof message === 'object') {
+    return Object.entries(message).flatMap(([name, child]) =>
+      listMessageEntries(`${key}.${name}`, child),
+    );
+  }
+  const placeholderCount = message.match(PLACEHOLDER_PATTERN)?.length ?? 0;
+  const format = message.replace(PLACEHOLDER_PATTERN, '%@');
+  return [[key + ' %@'.repeat(placeholderCount), createStringUnit(format)]];
+}
+
+function listLocalizableEntries(language) {
+  return NATIVE_TOPICS.flatMap((topic) => listMessageEntries(topic, readTopic(language, topic)));
+}
+
+function listPhraseEntries(language) {
+  const sourceIntents = readTopic(SOURCE_LANGUAGE, 'intents');
+  return Object.entries(readTopic(language, 'intents')).map(([intentName, { phrases }]) => [
+    sourceIntents[intentName].phrases[0],
+    { stringSet: { state: 'translated', values: phrases } },
+  ]);
+}
+
+function getPermissionTexts(language = SOURCE_LANGUAGE) {
+  const { permissionText } = readTopic(language, 'health');
+  return {
+    NSHealthShareUsageDescription: permissionText,
+    NSHealthUpdateUsageDescription: permissionText,
+  };
+}
+
+function listPermissionEntries(language) {
+  const permissionTexts = getPermissionTexts(language);
+  return Object.entries(permissionTexts).map(([key, text]) => [key, createStringUnit(text)]);
+}
+
+function buildCatalog(languages, listEntries) {
+  const strings = {};
+  for (const language of languages) {
+    for (const [key, localization] of listEntries(language)) {
+      strings[key] ??= { extractionState: 'manual', localizations: {} };
+      strings[key].localizations[language] = localization;
+    }
+  }
+  return { sourceLanguage: SOURCE_LANGUAGE, strings, version: '1.0' };
+}
+
+/** Returns the contents of each `.xcstrings` file by its table name. */
+function buildStringCatalogs(languages) {
+  return {
+    AppShortcuts: buildCatalog(languages, listPhraseEntries),
+    InfoPlist: buildCatalog(languages, listPermissionEntries),
+    Localizable: buildCatalog(languages, listLocalizableEntries),
+  };
+}
+
+module.exports = { buildStringCatalogs, getPermissionTexts };
