@@ -1,0 +1,2 @@
+/** On Android the launcher's search finds the labs through the app's shortcuts instead. */
+export const searchIndex = { isAvailable: false };
