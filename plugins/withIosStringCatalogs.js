@@ -1,7 +1,7 @@
 const fs = require('node:fs');
 const path = require('node:path');
-const { IOSConfig, withInfoPlist, withPlugins, withXcodeProject } = require('expo/config-plugins');
-const { buildStringCatalogs, getPermissionTexts } = require('./ios/buildStringCatalogs');
+const { IOSConfig, withXcodeProject } = require('expo/config-plugins');
+const { buildStringCatalogs } = require('./ios/buildStringCatalogs');
 const { writeTargetResource } = require('./ios/writeTargetResource');
 
 const UTF8_FILE_ENCODING = 4;
@@ -33,16 +33,7 @@ function addCatalogs(modConfig) {
   return modConfig;
 }
 
-// iOS translates a permission text only if Info.plist has its key.
-function setPermissionTexts(modConfig) {
-  Object.assign(modConfig.modResults, getPermissionTexts());
-  return modConfig;
-}
-
 /** Localizes the text that iOS shows without JavaScript: permissions, Siri, widgets and watch. */
 module.exports = function withIosStringCatalogs(config) {
-  return withPlugins(config, [
-    [withXcodeProject, addCatalogs],
-    [withInfoPlist, setPermissionTexts],
-  ]);
+  return withXcodeProject(config, addCatalogs);
 };

@@ -4,6 +4,7 @@ const path = require('node:path');
 const LOCALE_DIRECTORY = path.resolve(__dirname, '../../src/i18n/locales');
 const SOURCE_LANGUAGE = 'en';
 const NATIVE_TOPICS = ['intents', 'symptoms', 'widgets'];
+const HEALTH_PERMISSION_KEYS = ['NSHealthShareUsageDescription', 'NSHealthUpdateUsageDescription'];
 const PLACEHOLDER_PATTERN = /{{\w+}}/g;
 
 const readTopic = (language, topic) =>
@@ -36,17 +37,9 @@ function listPhraseEntries(language) {
   ]);
 }
 
-function getPermissionTexts(language = SOURCE_LANGUAGE) {
-  const { permissionText } = readTopic(language, 'health');
-  return {
-    NSHealthShareUsageDescription: permissionText,
-    NSHealthUpdateUsageDescription: permissionText,
-  };
-}
-
 function listPermissionEntries(language) {
-  const permissionTexts = getPermissionTexts(language);
-  return Object.entries(permissionTexts).map(([key, text]) => [key, createStringUnit(text)]);
+  const { permissionText } = readTopic(language, 'health');
+  return HEALTH_PERMISSION_KEYS.map((key) => [key, createStringUnit(permissionText)]);
 }
 
 function buildCatalog(languages, listEntries) {
@@ -69,4 +62,4 @@ function buildStringCatalogs(languages) {
   };
 }
 
-module.exports = { buildStringCatalogs, getPermissionTexts };
+module.exports = { buildStringCatalogs };
