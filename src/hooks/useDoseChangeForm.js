@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useAppState, useFormatter, useSettings } from '../context/AppContext';
 import { getPrecedingDoseChange, getStartingDose, upsertDoseChange } from '../domain/doseChanges';
@@ -49,10 +50,18 @@ export function useDoseChangeForm({ doseChange, initialDate, onSubmit }) {
     locale.decimalSeparator,
   ).parsedValues;
   const nextData = toMcg && upsertDoseChange(data, { id, date: inputValues.date, toMcg });
+  const isAmountUnchanged = toMcg !== undefined && toMcg === fromMcg;
+
+  // A different amount resolves the error that asks for a note.
+  const { clearErrors } = form;
+  useEffect(() => {
+    if (!isAmountUnchanged) clearErrors('note');
+  }, [clearErrors, isAmountUnchanged]);
+
   return {
     ...form,
     precedingChange: getPrecedingDoseChange(doseChanges, inputValues),
-    isAmountUnchanged: toMcg !== undefined && toMcg === fromMcg,
+    isAmountUnchanged,
     resultingDoseMcg: nextData?.settings.currentDoseMcg ?? null,
   };
 }

@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useActions, useFormatter, useSettings } from '../../context/AppContext';
 import { compareTshToBand, hasTshBand } from '../../domain/tshBand';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { BandBadge } from './BandBadge';
 
+const NAME_WIDTH = 56;
 const MIN_TEXT_WIDTH = 110;
 
 /** Opens the result's form. Under a date heading it names the test; otherwise it gives the date. */
@@ -15,19 +17,20 @@ export function LabResultRow({ labResult, isGroupedByDate }) {
   const { formatDate, formatLabValue, formatRange } = useFormatter();
   const { openModal } = useActions();
   const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   const settings = useSettings();
   const { test, unit, refLow, refHigh, date, note } = labResult;
   const hasBadge = test === 'TSH' && hasTshBand(settings);
   const bandPosition = hasBadge ? compareTshToBand(labResult, settings) : null;
 
+  const name = t(`labs.names.${test}`);
   const valueText = formatLabValue(labResult);
-  const title = isGroupedByDate ? `${t(`labs.names.${test}`)} ${valueText}` : valueText;
   const dateText = formatDate(date, 'short');
   const range = formatRange(refLow, refHigh);
   const rangeText = range && t('labs.labRange', { range });
   const details = [!isGroupedByDate && dateText, rangeText].filter(Boolean).join(' · ');
   const bandText = bandPosition && t(`labs.band.${bandPosition}`);
-  const labelParts = [`${title} ${unit}`, dateText, rangeText, bandText, note];
+  const labelParts = [`${name} ${valueText} ${unit}`, dateText, rangeText, bandText, note];
 
   return (
     <Touchable
@@ -36,9 +39,18 @@ export function LabResultRow({ labResult, isGroupedByDate }) {
       style={styles.row}
     >
       <View style={styles.content}>
+        {isGroupedByDate && (
+          <Text
+            variant="label"
+            color="primary"
+            style={isCompact ? styles.stackedName : { minWidth: NAME_WIDTH * fontScale }}
+          >
+            {name}
+          </Text>
+        )}
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text variant="button">
-            {title}
+            {valueText}
             <Text variant="caption" color="textMuted">{` ${unit}`}</Text>
           </Text>
           {Boolean(details) && (
@@ -61,6 +73,14 @@ export function LabResultRow({ labResult, isGroupedByDate }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 60, paddingVertical: 11 },
-  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 2,
+  },
+  stackedName: { width: '100%' },
   text: { flexGrow: 1, flexShrink: 1 },
 });
