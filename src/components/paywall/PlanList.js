@@ -4,16 +4,19 @@ import { PLAN_IDS } from '../../constants/plans';
 import { RADII } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { LoadingState } from '../common/LoadingState';
-import { PLAN_OPTION_HEIGHT, PlanOption } from './PlanOption';
+import { RADIO_CARD_HEIGHT, RadioCard } from '../common/RadioCard';
+import { getPlanDescription } from './planText';
 
 export function PlanList({ plans, selectedPlan, onSelect, disabled }) {
   const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('paywall.choosePlan')} style={styles.list}>
       {plans.map((plan) => (
-        <PlanOption
+        <RadioCard
           key={plan.id}
-          plan={plan}
+          title={t(`paywall.plans.${plan.id}.title`)}
+          description={getPlanDescription(t, plan)}
+          valueText={plan.price}
           isSelected={plan === selectedPlan}
           disabled={disabled}
           onPress={() => onSelect(plan.id)}
@@ -38,5 +41,5 @@ export function PlanListSkeleton() {
 
 const styles = StyleSheet.create({
   list: { gap: 8 },
-  skeletonRow: { height: PLAN_OPTION_HEIGHT, borderRadius: RADII.card },
+  skeletonRow: { height: RADIO_CARD_HEIGHT, borderRadius: RADII.card },
 });

@@ -3,11 +3,12 @@ import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { HeroLayout } from '../../components/common/HeroLayout';
 import { PaywallButton } from '../../components/paywall/PaywallButton';
-import { PaywallFinePrint } from '../../components/paywall/PaywallFinePrint';
 import { PaywallHero } from '../../components/paywall/PaywallHero';
+import { PaywallLinks } from '../../components/paywall/PaywallLinks';
 import { PaywallNotice } from '../../components/paywall/PaywallNotice';
 import { PlanList, PlanListSkeleton } from '../../components/paywall/PlanList';
 import { ProFeatures } from '../../components/paywall/ProFeatures';
+import { RenewalTerms } from '../../components/paywall/RenewalTerms';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useIsPro } from '../../hooks/useIsPro';
 import { usePlans } from '../../hooks/usePlans';
@@ -38,10 +39,10 @@ export function PaywallScreen() {
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
   const isWaiting = status === 'loading' || isPurchasing || isRestoring;
 
-  const finePrint = (
-    <PaywallFinePrint
-      plan={status === 'ready' ? selectedPlan : null}
-      canRestore={status !== 'unlocked' && status !== 'unavailable'}
+  const renewalTerms = !isPro && <RenewalTerms plan={status === 'ready' ? selectedPlan : null} />;
+  const links = (
+    <PaywallLinks
+      canRestore={!isPro && status !== 'unavailable'}
       restoreButtonProps={{ isBusy: isRestoring, disabled: isWaiting, onPress: restorePurchases }}
     />
   );
@@ -55,11 +56,12 @@ export function PaywallScreen() {
         onPurchase={startPurchase}
         onRetry={reloadPlans}
       />
-      {!isCompact && finePrint}
+      {!isCompact && renewalTerms}
+      {!isCompact && links}
     </>
   );
 
-  // The compact layout shows the prices first and lets the fine print scroll with them.
+  // The compact layout shows the prices first and keeps only the button in the footer.
   return (
     <Animated.View style={[StyleSheet.absoluteFill, slideInStyle]}>
       <HeroLayout hero={<PaywallHero />} footer={footer}>
@@ -71,8 +73,9 @@ export function PaywallScreen() {
           disabled={isWaiting}
           onSelect={setSelectedPlanId}
         />
-        {isCompact && finePrint}
+        {isCompact && renewalTerms}
         {isCompact && <ProFeatures />}
+        {isCompact && links}
       </HeroLayout>
     </Animated.View>
   );
