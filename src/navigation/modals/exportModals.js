@@ -1,1 +1,3 @@
-export const EXPORT_MODALS = {};
+import { ExportSheet } from '../../screens/modals/ExportSheet';
+
+export const EXPORT_MODALS = { export: ExportSheet };

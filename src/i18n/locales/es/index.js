@@ -3,6 +3,7 @@ export { default as backup } from './backup.json';
 export { default as common } from './common.json';
 export { default as doseChanges } from './doseChanges.json';
 export { default as errors } from './errors.json';
+export { default as exportForm } from './exportForm.json';
 export { default as gaps } from './gaps.json';
 export { default as health } from './health.json';
 export { default as history } from './history.json';
