@@ -1,1 +1,3 @@
-export const SHORTCUT_MODALS = {};
+import { LogSymptomSheet } from '../../screens/modals/LogSymptomSheet';
+
+export const SHORTCUT_MODALS = { logSymptom: LogSymptomSheet };

@@ -1,13 +1,27 @@
+import { getCalendarDate } from '../../domain/dates';
 import { getSymptomLog, removeSymptomLog, upsertSymptomLog } from '../../domain/symptomLogs';
 import { getCurrentInstant } from '../../utils/clock';
 import { updateMonths } from '../updateData';
 
+function createSymptomLog({ services }, symptomDay, source) {
+  return { id: services.createId(), ...symptomDay, source, createdAt: getCurrentInstant() };
+}
+
 export function toggleSymptom(context, date, symptom) {
-  return updateMonths(context, [date], ({ months }) => {
-    const now = getCurrentInstant();
-    const symptomDay = { date, symptom };
-    if (getSymptomLog(months, symptomDay)) return removeSymptomLog(months, symptomDay, now);
-    const id = context.services.createId();
-    return upsertSymptomLog(months, { id, ...symptomDay, source: 'app', createdAt: now });
-  });
+  const symptomDay = { date, symptom };
+  return updateMonths(context, [date], ({ months }) =>
+    getSymptomLog(months, symptomDay)
+      ? removeSymptomLog(months, symptomDay, getCurrentInstant())
+      : upsertSymptomLog(months, createSymptomLog(context, symptomDay, 'app')),
+  );
+}
+
+/** Logs `symptom` for today. It never toggles: a repeat resolves to false. */
+export function logSymptom(context, { symptom, source }) {
+  const symptomDay = { date: getCalendarDate(getCurrentInstant()), symptom };
+  return updateMonths(context, [symptomDay.date], ({ months }) =>
+    getSymptomLog(months, symptomDay)
+      ? months
+      : upsertSymptomLog(months, createSymptomLog(context, symptomDay, source)),
+  );
 }
