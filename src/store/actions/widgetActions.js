@@ -1,1 +1,44 @@
-export async function applyWidgetRequest() {}
+import { getCurrentInstant } from '../../utils/clock';
+import { runOrLogError } from '../../utils/logError';
+import { buildSnapshot } from '../../widgets/buildSnapshot';
+import { syncDevice } from '../syncDevice';
+import { markDoseTaken } from './doseActions';
+import { ensureLoaded, reloadData, waitUntilIdle } from './loadActions';
+
+// With no screen to offer "Try again", one failed read would last as long as the process.
+function loadOrRetry(context) {
+  const { status, recoveryReason } = context.getState();
+  return status === 'recovery' && recoveryReason === 'readFailed'
+    ? runOrLogError('reloadData', () => reloadData(context))
+    : ensureLoaded(context);
+}
+
+/** The widgets show `failure` until the next sync replaces the snapshot. */
+function publishFailure({ enqueueSyncTask, getState, services }, failure) {
+  return enqueueSyncTask(() => {
+    const snapshot = { ...buildSnapshot(getState(), getCurrentInstant()), failure };
+    return runOrLogError('publishFailure', () => services.widgets.publishSnapshot(snapshot));
+  });
+}
+
+async function markDoseFromWidget(context) {
+  const result = await runOrLogError('markDoseTaken', () =>
+    markDoseTaken(context, { source: 'widget' }),
+  );
+  // Only a new mark starts a sync, and a widget that offered a repeat is out of date too.
+  await (result?.isNew ? waitUntilIdle(context) : syncDevice(context));
+  if (!result && context.getState().status === 'ready') {
+    await publishFailure(context, 'writeFailed');
+  }
+}
+
+/**
+ * Answers an Android widget, possibly with no screen mounted. It never rejects, and resolves only
+ * when the notifications and widgets are up to date, because the process may end right after.
+ */
+export async function applyWidgetRequest(context, { type }) {
+  await loadOrRetry(context);
+  const shouldMark = type === 'markDose' && context.getState().status === 'ready';
+  await (shouldMark ? markDoseFromWidget(context) : syncDevice(context));
+  if (context.getState().status === 'recovery') await publishFailure(context, 'readFailed');
+}
