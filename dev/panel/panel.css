@@ -59,3 +59,24 @@
   font: inherit;
   cursor: pointer;
 }
+.panel-page button:enabled:active {
+  opacity: 0.7;
+}
+.panel-page .button-group {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 6px;
+  width: 100%;
+}
+.button-group span {
+  width: 100px;
+}
+.button-group button:disabled {
+  opacity: 0.5;
+  cursor: default;
+}
+/* The preview is tall, so it follows every group of controls. */
+.panel-page section:has(.surface-preview) {
+  order: 1;
+}
