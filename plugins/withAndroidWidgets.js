@@ -1,1 +1,94 @@
-module.exports = (config) => config;
+const fs = require('node:fs');
+const path = require('node:path');
+const {
+  AndroidConfig,
+  XML,
+  withAndroidManifest,
+  withDangerousMod,
+  withPlugins,
+} = require('expo/config-plugins');
+const withAndroidShortcuts = require('./withAndroidShortcuts');
+
+const IMAGE_PROVIDER_NAME = 'com.reactnativeandroidwidget.RNWidgetImageProvider';
+// The shortest period that Android allows.
+const UPDATE_PERIOD_MS = 30 * 60 * 1000;
+const RESOURCE_QUALIFIERS = { en: '', de: '-de', es: '-es' };
+
+const FONT_PATHS = [
+  require.resolve('@expo-google-fonts/figtree/500Medium/Figtree_500Medium.ttf'),
+  require.resolve('@expo-google-fonts/figtree/700Bold/Figtree_700Bold.ttf'),
+  require.resolve('@expo-google-fonts/figtree/800ExtraBold/Figtree_800ExtraBold.ttf'),
+  require.resolve('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf'),
+];
+
+// Each `name` selects a layout in src/widgets/android/layouts.js.
+const WIDGETS = [
+  { name: 'SmallWidget', size: 'small', minWidth: '110dp', targetCellWidth: 2 },
+  { name: 'MediumWidget', size: 'medium', minWidth: '250dp', targetCellWidth: 4 },
+];
+
+const getPreviewPath = (size, language) => `./assets/launcher/widget_${size}_${language}.png`;
+
+function buildWidgetConfig({ size, ...widget }) {
+  return {
+    ...widget,
+    label: `@string/widget_${size}_label`,
+    description: `@string/widget_${size}_summary`,
+    previewImage: getPreviewPath(size, 'en'),
+    minHeight: '110dp',
+    targetCellHeight: 2,
+    // A fixed height keeps the light and dark bitmaps within the memory limit of RemoteViews.
+    resizeMode: 'horizontal',
+    updatePeriodMillis: UPDATE_PERIOD_MS,
+  };
+}
+
+function buildPickerStrings(language) {
+  const { widgetPicker } = require(`../src/i18n/locales/${language}/shortcuts.json`);
+  return WIDGETS.flatMap(({ size }) =>
+    Object.entries(widgetPicker[size]).map(([key, value]) =>
+      AndroidConfig.Resources.buildResourceItem({ name: `widget_${size}_${key}`, value }),
+    ),
+  );
+}
+
+async function writePickerResources(modConfig) {
+  const { projectRoot, platformProjectRoot } = modConfig.modRequest;
+  const resourceDirectory = path.join(platformProjectRoot, 'app/src/main/res');
+  for (const [language, qualifier] of Object.entries(RESOURCE_QUALIFIERS)) {
+    await XML.writeXMLAsync({
+      path: path.join(resourceDirectory, `values${qualifier}/widget_strings.xml`),
+      xml: { resources: { string: buildPickerStrings(language) } },
+    });
+    for (const { name, size } of WIDGETS) {
+      const drawablePath = `drawable${qualifier}-xxhdpi/${name.toLowerCase()}_preview.png`;
+      fs.cpSync(
+        path.join(projectRoot, getPreviewPath(size, language)),
+        path.join(resourceDirectory, drawablePath),
+      );
+    }
+  }
+  return modConfig;
+}
+
+// The library exports this provider with no permission. Its patch in patches/ makes it unused.
+function removeImageProvider(modConfig) {
+  const manifest = AndroidConfig.Manifest.ensureToolsAvailable(modConfig.modResults);
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
+  const otherProviders = (application.provider ?? []).filter(
+    (provider) => provider.$['android:name'] !== IMAGE_PROVIDER_NAME,
+  );
+  const removal = { $: { 'android:name': IMAGE_PROVIDER_NAME, 'tools:node': 'remove' } };
+  application.provider = [...otherProviders, removal];
+  return modConfig;
+}
+
+/** Declares what the app puts on Android's home screen: two widgets and the launcher shortcuts. */
+module.exports = function withAndroidWidgets(config) {
+  return withPlugins(config, [
+    ['react-native-android-widget', { fonts: FONT_PATHS, widgets: WIDGETS.map(buildWidgetConfig) }],
+    [withDangerousMod, ['android', writePickerResources]],
+    [withAndroidManifest, removeImageProvider],
+    withAndroidShortcuts,
+  ]);
+};
