@@ -12,6 +12,7 @@ import { addDays, getMonthKey } from '../domain/dates';
 import { getHistoryEndDate, getHistoryStartDate, hasEntries } from '../domain/history';
 import { useCalendarDate, useDoseDate } from '../hooks/useCurrentTime';
 
+/** Every day from `startDate` through `endDate` is listed; `doseDate` is the current dose date. */
 function useHistoryPeriod(calendarDate) {
   const doseDate = useDoseDate();
   const startDate = useAppState(getHistoryStartDate);

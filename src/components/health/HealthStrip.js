@@ -49,7 +49,7 @@ function HealthMetric({ type, sample, isRow }) {
   return (
     <Card style={styles.tile} {...accessibilityProps}>
       <Icon name={ICONS[type]} size={22} />
-      <Text variant="button" color={sample ? 'text' : 'textMuted'} isCentered>
+      <Text variant="section" color={sample ? 'text' : 'textMuted'} isCentered>
         {valueText}
       </Text>
       <Text variant="small" color="textMuted" isCentered>
@@ -74,5 +74,5 @@ export function HealthStrip({ samples }) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: 8 },
-  tile: { flex: 1, alignItems: 'center', gap: 1, paddingHorizontal: 4, paddingVertical: 12 },
+  tile: { flex: 1, alignItems: 'center', gap: 1, paddingHorizontal: 3, paddingVertical: 12 },
 });

@@ -53,6 +53,6 @@ export const CalendarDay = memo(function CalendarDay(props) {
 
 const styles = StyleSheet.create({
   day: { flex: 1, alignItems: 'center', justifyContent: 'center', height: MIN_TARGET_SIZE },
-  labMarker: { position: 'absolute', top: -4, right: -6 },
-  doseChangeMarker: { position: 'absolute', right: -6, bottom: -4 },
+  labMarker: { position: 'absolute', top: -4, right: -4 },
+  doseChangeMarker: { position: 'absolute', right: -4, bottom: -4 },
 });

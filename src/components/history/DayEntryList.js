@@ -47,7 +47,7 @@ function DoseRow({ date, doseLog }) {
   );
 }
 
-function LabResultRow({ labResult }) {
+function LabEntryRow({ labResult }) {
   const formatter = useFormatter();
   const { t, formatRange } = formatter;
   const { openModal } = useActions();
@@ -57,13 +57,13 @@ function LabResultRow({ labResult }) {
   const details = [
     bandPosition && t(`labs.band.${bandPosition}`),
     range && t('history.labRange', { range }),
-    labResult.note,
   ];
+  const lines = [details.filter(Boolean).join(' · '), labResult.note];
   return (
     <EditableRow
       {...ENTRY_APPEARANCE.labResult}
       title={formatLabResult(labResult, formatter)}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={lines.filter(Boolean).join('\n')}
       onPress={() => openModal('labForm', { labResult })}
     />
   );
@@ -94,7 +94,7 @@ export function DayEntryList({ date, entries }) {
         />
       )}
       {labResults.map((labResult) => (
-        <LabResultRow key={labResult.id} labResult={labResult} />
+        <LabEntryRow key={labResult.id} labResult={labResult} />
       ))}
     </ListGroup>
   );

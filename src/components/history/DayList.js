@@ -1,13 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useIsHistoryLoaded } from '../../context/AppContext';
+import { useFormatter, useIsHistoryLoaded } from '../../context/AppContext';
 import { getMonthKey } from '../../domain/dates';
 import { useHistoryDates } from '../../hooks/useHistoryDates';
+import { ListGroupSegment } from '../common/ListGroupSegment';
 import { LoadingState } from '../common/LoadingState';
 import { ScreenFrame, useScreenPadding } from '../common/Screen';
 import { Text } from '../common/Text';
-import { DayListItem } from './DayListItem';
+import { DayRow } from './DayRow';
 
 // Selecting a later month prepends days; anchoring to a row would scroll the calendar away.
 const SCROLL_ANCHORING = { disabled: true };
@@ -27,6 +28,7 @@ function NoDaysHint() {
 
 /** The days from `newestDate` backwards, below `header`. */
 export function DayList({ newestDate, period, header }) {
+  const { formatDateTitle } = useFormatter();
   const padding = useScreenPadding();
   const isHistoryLoaded = useIsHistoryLoaded();
   const { dates, loadNextPage } = useHistoryDates({
@@ -36,12 +38,14 @@ export function DayList({ newestDate, period, header }) {
 
   function renderDay({ item: date, index }) {
     return (
-      <DayListItem
-        date={date}
-        period={period}
+      <ListGroupSegment
+        icon="list-outline"
+        title={formatDateTitle(date, 'month')}
         isFirst={!isSameMonth(date, dates[index - 1])}
         isLast={!isSameMonth(date, dates[index + 1])}
-      />
+      >
+        <DayRow date={date} period={period} />
+      </ListGroupSegment>
     );
   }
 

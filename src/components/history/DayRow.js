@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useActions, useFormatter } from '../../context/AppContext';
 import { getDayOfMonth } from '../../domain/dates';
@@ -27,7 +28,7 @@ function listBadges({ doseChange, labResults, mealMarks }, formatter) {
   ].filter(Boolean);
 }
 
-export function DayRow({ date, period }) {
+export const DayRow = memo(function DayRow({ date, period }) {
   const theme = useTheme();
   const formatter = useFormatter();
   const { t, formatDateTitle } = formatter;
@@ -96,7 +97,7 @@ export function DayRow({ date, period }) {
       <Icon name="chevron-forward" size={17} color="textMuted" />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },

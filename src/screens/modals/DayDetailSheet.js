@@ -47,13 +47,9 @@ export function DayDetailSheet({ date }) {
       </Section>
       {date <= calendarDate && (
         <View style={styles.addButtons}>
-          <AddEntryButton label={t('history.addLabResult')} modalName="labForm" date={date} />
+          <AddEntryButton label={t('labs.add')} modalName="labForm" date={date} />
           {!entries.doseChange && (
-            <AddEntryButton
-              label={t('history.doseChange.add')}
-              modalName="doseChangeForm"
-              date={date}
-            />
+            <AddEntryButton label={t('doseChanges.add')} modalName="doseChangeForm" date={date} />
           )}
         </View>
       )}
