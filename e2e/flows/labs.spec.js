@@ -22,12 +22,15 @@ test('labs: four results of one report are entered in one sheet and survive a re
   await app.relaunchApp();
   await app.openTab('Labs');
 
-  await expect(page.getByRole('button', { name: /, 18 Jun/ })).toContainText([
+  const expectedResults = [
     'TSH <0.01 mIU/L',
     'Free T4 1.9 ng/dL',
     'Free T3 4.69 pmol/L',
     'TPO >600 IU/mL',
-  ]);
+  ];
+  for (const resultText of expectedResults) {
+    await expect(page.getByRole('button', { name: `${resultText}, 18 Jun` })).toBeVisible();
+  }
 });
 
 test('dose changes: a new dose applies to the next mark', async ({ app, page }) => {

@@ -5,6 +5,7 @@ import { NoteField } from '../../components/common/fields/NoteField';
 import { PickerField } from '../../components/common/fields/PickerField';
 import { FormSheet } from '../../components/common/FormSheet';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { formatLabResult } from '../../components/history/entryText';
 import { LabFormButtons } from '../../components/labs/LabFormButtons';
 import { LabStatements } from '../../components/labs/LabStatements';
 import { LabUnitField } from '../../components/labs/LabUnitField';
@@ -19,20 +20,16 @@ import { useLabForm } from '../../hooks/useLabForm';
 /** Edits `labResult`, or adds a result; `test` and `date` preselect those fields. */
 export function LabFormSheet({ labResult, date: initialDate, test: initialTest = 'TSH' }) {
   const { t } = useTranslation();
-  const { formatDate, formatLabValue } = useFormatter();
+  const formatter = useFormatter();
   const { deleteLabResult, saveLabResult, showToast } = useActions();
   const modal = useCurrentModal();
   const shouldAddAnotherRef = useRef(false);
   const form = useLabForm({ labResult, initialTest, initialDate, onSubmit: saveResult });
   const [test, unit] = useWatch({ control: form.control, name: ['test', 'unit'] });
 
-  function describeResult(result) {
-    return `${t(`labs.names.${result.test}`)} ${formatLabValue(result)} ${result.unit}`;
-  }
-
   async function saveResult(fields) {
     await saveLabResult(fields);
-    showToast('success', t('labs.form.saved', { result: describeResult(fields) }));
+    showToast('success', t('labs.form.saved', { result: formatLabResult(fields, formatter) }));
     if (shouldAddAnotherRef.current) form.startNextResult(fields);
     else modal.close();
   }
@@ -46,8 +43,8 @@ export function LabFormSheet({ labResult, date: initialDate, test: initialTest =
     label: t('labs.form.delete'),
     title: t('labs.form.deleteTitle'),
     message: t('labs.form.deleteMessage', {
-      result: describeResult(labResult),
-      date: formatDate(labResult.date),
+      result: formatLabResult(labResult, formatter),
+      date: formatter.formatDate(labResult.date),
     }),
     onDelete: () => deleteLabResult(labResult.id),
   };
