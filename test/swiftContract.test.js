@@ -125,6 +125,16 @@ test('Swift builds the notification ids of JavaScript', () => {
   expect(swiftIds).toEqual(listObsoleteIds(FULL_DATA, NOW));
 });
 
+test.each([
+  ['phone', MODULE_SOURCE],
+  ['watch', readSwiftSource('targets/watch')],
+])('the %s uses every key of the watch session', (_, source) => {
+  const declaredKeys = listCaptures(getTypeBody('WatchMessageKey'), /static let (\w+)/g);
+  const usedKeys = listCaptures(source, /WatchMessageKey\.(\w+)/g);
+
+  expect(new Set(usedKeys)).toEqual(new Set(declaredKeys));
+});
+
 describe('native module', () => {
   test('the mock has the functions of the module', () => {
     expect(listCaptures(MODULE_SOURCE, /Function\("(\w+)"/g)).toEqual(Object.keys(nativeFunctions));
