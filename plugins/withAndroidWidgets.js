@@ -2,17 +2,16 @@ const fs = require('node:fs');
 const path = require('node:path');
 const {
   AndroidConfig,
-  XML,
   withAndroidManifest,
   withDangerousMod,
   withPlugins,
 } = require('expo/config-plugins');
+const { RESOURCE_QUALIFIERS, writeLocalizedStrings } = require('./android/writeLocalizedStrings');
 const withAndroidShortcuts = require('./withAndroidShortcuts');
 
 const IMAGE_PROVIDER_NAME = 'com.reactnativeandroidwidget.RNWidgetImageProvider';
 // The shortest period that Android allows.
 const UPDATE_PERIOD_MS = 30 * 60 * 1000;
-const RESOURCE_QUALIFIERS = { en: '', de: '-de', es: '-es' };
 
 const FONT_PATHS = [
   require.resolve('@expo-google-fonts/figtree/500Medium/Figtree_500Medium.ttf'),
@@ -55,11 +54,8 @@ function buildPickerStrings(language) {
 async function writePickerResources(modConfig) {
   const { projectRoot, platformProjectRoot } = modConfig.modRequest;
   const resourceDirectory = path.join(platformProjectRoot, 'app/src/main/res');
+  await writeLocalizedStrings(resourceDirectory, 'widget_strings.xml', buildPickerStrings);
   for (const [language, qualifier] of Object.entries(RESOURCE_QUALIFIERS)) {
-    await XML.writeXMLAsync({
-      path: path.join(resourceDirectory, `values${qualifier}/widget_strings.xml`),
-      xml: { resources: { string: buildPickerStrings(language) } },
-    });
     for (const { name, size } of WIDGETS) {
       const drawablePath = `drawable${qualifier}-xxhdpi/${name.toLowerCase()}_preview.png`;
       fs.cpSync(

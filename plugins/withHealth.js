@@ -1,5 +1,6 @@
 const { AndroidConfig, withPlugins } = require('expo/config-plugins');
 const { permissionText } = require('../src/i18n/locales/en/health.json');
+const withHealthRationale = require('./withHealthRationale');
 
 const HEALTHKIT_OPTIONS = {
   background: false,
@@ -17,8 +18,7 @@ const ANDROID_PERMISSIONS = [
 module.exports = function withHealth(config) {
   return withPlugins(config, [
     ['@kingstinct/react-native-healthkit', HEALTHKIT_OPTIONS],
-    // Declares the permission-rationale intents, without which Health Connect shows no prompt.
-    'react-native-health-connect',
+    withHealthRationale,
     [AndroidConfig.Permissions.withPermissions, ANDROID_PERMISSIONS],
   ]);
 };

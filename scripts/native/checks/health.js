@@ -1,11 +1,12 @@
 const assert = require('node:assert/strict');
 const fs = require('node:fs');
 const path = require('node:path');
-const { AndroidConfig } = require('expo/config-plugins');
+const escapeHtml = require('escape-html');
+const { AndroidConfig, XML } = require('expo/config-plugins');
+const { RESOURCE_QUALIFIERS } = require('../../../plugins/android/writeLocalizedStrings');
 const { permissionText } = require('../../../src/i18n/locales/en/health.json');
 
-const { getMainActivityOrThrow, getMainApplicationOrThrow, readAndroidManifestAsync } =
-  AndroidConfig.Manifest;
+const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
 
 function checkHealthKit(appDirectory) {
   const entitlements = fs.readFileSync(path.join(appDirectory, 'Levowing.entitlements'), 'utf8');
@@ -19,27 +20,48 @@ function checkHealthKit(appDirectory) {
   }
 }
 
-function assertHandlesAction(components, actionName) {
-  const actionNames = components
-    .flatMap((component) => component['intent-filter'])
-    .flatMap(({ action }) => action.map(({ $ }) => $['android:name']));
-  assert.ok(actionNames.includes(actionName), `No intent filter has the action ${actionName}`);
+function hasAction(component, actionName) {
+  return (component['intent-filter'] ?? []).some(({ action }) =>
+    action.some(({ $ }) => $['android:name'] === actionName),
+  );
 }
 
 // Android 13 and earlier send the first action; Android 14 and later send the second.
 function checkPermissionRationale(androidManifest) {
-  assertHandlesAction(
-    [getMainActivityOrThrow(androidManifest)],
+  const application = getMainApplicationOrThrow(androidManifest);
+  for (const actionName of [
     'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
-  );
-  assertHandlesAction(
-    getMainApplicationOrThrow(androidManifest)['activity-alias'] ?? [],
     'android.intent.action.VIEW_PERMISSION_USAGE',
-  );
+  ]) {
+    const activityNames = [...application.activity, ...application['activity-alias']]
+      .filter((component) => hasAction(component, actionName))
+      .map(({ $ }) => $['android:targetActivity'] ?? $['android:name']);
+    assert.deepEqual(activityNames, ['.PrivacyActivity']);
+  }
+}
+
+async function checkPrivacyActivity(mainDirectory) {
+  const readMainFile = (filePath) => fs.readFileSync(path.join(mainDirectory, filePath), 'utf8');
+  const source = readMainFile('java/app/levowing/PrivacyActivity.kt');
+  assert.match(source, /^package app\.levowing$/m);
+  const usedNames = source.match(/(?<=\(R\.string\.)\w+/g);
+
+  for (const [language, qualifier] of Object.entries(RESOURCE_QUALIFIERS)) {
+    const { privacy } = require(`../../../src/i18n/locales/${language}/about.json`);
+    const xml = await XML.parseXMLAsync(readMainFile(`res/values${qualifier}/privacy_strings.xml`));
+    const strings = Object.fromEntries(xml.resources.string.map(({ $, _ }) => [$.name, _]));
+    assert.deepEqual(Object.keys(strings), usedNames);
+    assert.equal(strings.privacy_title, privacy.title);
+    for (const text of [privacy.statement, privacy.health.text]) {
+      assert.ok(strings.privacy_html.includes(escapeHtml(text)), `privacy_html lacks "${text}"`);
+    }
+  }
 }
 
 module.exports = async function checkHealth(projectDirectory) {
   checkHealthKit(path.join(projectDirectory, 'ios/Levowing'));
-  const manifestPath = path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml');
+  const mainDirectory = path.join(projectDirectory, 'android/app/src/main');
+  const manifestPath = path.join(mainDirectory, 'AndroidManifest.xml');
   checkPermissionRationale(await readAndroidManifestAsync(manifestPath));
+  await checkPrivacyActivity(mainDirectory);
 };
