@@ -85,6 +85,14 @@ module.exports = [
   createState('comparison', {
     prepareTab: (app) => scrollToHeading(app, 'insights.comparison.title'),
   }),
+  createState('symptom-days', {
+    scenario: 'ten-years',
+    async prepareTab(app) {
+      const name = app.t('insights.symptoms.showAll', { total: 12 });
+      await app.page.getByRole('button', { name }).nth(1).click();
+      await scrollToHeading(app, 'insights.frequency.title');
+    },
+  }),
   createState('point-details', { prepareTab: (app) => app.pressButton(/^TSH 1.9 mIU\/L, /) }),
   createState('ten-years', { scenario: 'ten-years', prepareTab: selectWholeHistory }),
   createState('extreme-values', { profile: extremeProfile }),

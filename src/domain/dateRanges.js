@@ -5,6 +5,15 @@ export function getEarliestDate(...dates) {
   return dates.filter(Boolean).sort()[0];
 }
 
+export function getLatestDate(...dates) {
+  return dates.filter(Boolean).sort().at(-1);
+}
+
+/** The part of `range` from `minDate` on. */
+export function clampRangeStart(range, minDate) {
+  return { ...range, startDate: getLatestDate(range.startDate, minDate) };
+}
+
 export function getRangeEndingOn(endDate, dayCount) {
   return { startDate: addDays(endDate, 1 - dayCount), endDate };
 }

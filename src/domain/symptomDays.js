@@ -1,5 +1,5 @@
 import { SYMPTOM_CODES } from '../constants/symptoms';
-import { countDays, getRangeEndingOn } from './dateRanges';
+import { clampRangeStart, countDays, getRangeEndingOn } from './dateRanges';
 import { addDays } from './dates';
 import { listEntries } from './months';
 import { getTrackingStartDate } from './trackingStart';
@@ -15,8 +15,7 @@ export const DAYS_PER_WEEK = 7;
 
 /** The part of `range` since tracking began. */
 export function getObservedRange(data, range) {
-  const trackingStartDate = getTrackingStartDate(data);
-  return trackingStartDate > range.startDate ? { ...range, startDate: trackingStartDate } : range;
+  return clampRangeStart(range, getTrackingStartDate(data));
 }
 
 export function countObservedDays(data, range) {

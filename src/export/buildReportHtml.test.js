@@ -45,10 +45,7 @@ describe('page one', () => {
   test.each([
     ['the range and who entered the data', '2 April 2027 – 30 June 2027 Entered by the patient'],
     ['the current dose and its start', 'Current dose 88 µg Since 3 May 2027'],
-    [
-      'the timing',
-      '07:00 Morning Set waits: Breakfast 30 min, Coffee 60 min, Calcium and iron 4 h',
-    ],
+    ['the timing', '07:00 Morning Gap to breakfast: 30 min Gap to coffee: 60 min'],
     ['the band', 'TSH target band 0.5–2.5 mIU/L'],
     ['a result with its range, dose and days on it', '14 Jun 2027 TSH 2.1 mIU/L 0.27–4.2 88 µg 42'],
     ['the old dose for a result on a change date', '3 May 2027 TSH 6.2 mIU/L – 75 µg –'],

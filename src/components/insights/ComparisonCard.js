@@ -35,7 +35,7 @@ export function ComparisonCard({ doseChange, today }) {
         </Text>
       </CardHeader>
       {doseChange.note !== '' && (
-        <Text variant="caption" color="textMuted" style={styles.note}>
+        <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.note}>
           {doseChange.note}
         </Text>
       )}

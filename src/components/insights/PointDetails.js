@@ -1,26 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { RADII } from '../../constants/theme';
 import { useAppState, useFormatter } from '../../context/AppContext';
 import { getDoseBeforeTest } from '../../domain/doseBeforeTest';
 import { compareTshToBand } from '../../domain/tshBand';
 import { useTheme } from '../../hooks/useTheme';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
+import { BandBadge } from '../labs/BandBadge';
 import { CardHeader } from './CardHeader';
 
 /** The result at `index` of `points`, with buttons that step to its neighbours. */
 export function PointDetails({ points, index, tshBand, onSelect }) {
   const { t, formatDate, formatDose, formatLabValue } = useFormatter();
-  const { surfaceTint } = useTheme();
+  const { border } = useTheme();
   const { labResult } = points[index];
   const { doseMcg, dayCount } = useAppState(
     useShallow((state) => getDoseBeforeTest(state, labResult.date)),
   );
-  const bandPosition = compareTshToBand(labResult, tshBand);
 
   return (
-    <View style={[styles.panel, { backgroundColor: surfaceTint }]}>
+    <View style={[styles.panel, { borderColor: border }]}>
       <CardHeader>
         <View accessible aria-live="polite" style={styles.result}>
           <Text variant="caption" color="textMuted">
@@ -34,27 +33,27 @@ export function PointDetails({ points, index, tshBand, onSelect }) {
           <IconButton
             icon="chevron-back"
             label={t('insights.trend.previous')}
-            background="surface"
             disabled={index === 0}
             onPress={() => onSelect(points[index - 1])}
           />
           <IconButton
             icon="chevron-forward"
             label={t('insights.trend.next')}
-            background="surface"
             disabled={index === points.length - 1}
             onPress={() => onSelect(points[index + 1])}
           />
         </View>
       </CardHeader>
-      {bandPosition && <Text variant="captionStrong">{t(`labs.band.${bandPosition}`)}</Text>}
-      {doseMcg !== null && (
-        <Text variant="caption">
-          {dayCount === null
-            ? t('insights.trend.dose', { dose: formatDose(doseMcg) })
-            : t('insights.trend.daysOnDose', { dose: formatDose(doseMcg), count: dayCount })}
-        </Text>
-      )}
+      <View style={styles.context}>
+        <BandBadge bandPosition={compareTshToBand(labResult, tshBand)} />
+        {doseMcg !== null && (
+          <Text variant="caption">
+            {dayCount === null
+              ? t('insights.trend.dose', { dose: formatDose(doseMcg) })
+              : t('insights.trend.daysOnDose', { dose: formatDose(doseMcg), count: dayCount })}
+          </Text>
+        )}
+      </View>
       {labResult.note !== '' && (
         <Text variant="caption" color="textMuted">
           {labResult.note}
@@ -65,7 +64,8 @@ export function PointDetails({ points, index, tshBand, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 4, padding: 12, borderRadius: RADII.field },
+  panel: { gap: 6, paddingTop: 12, borderTopWidth: 1 },
+  context: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
   result: { flexShrink: 1 },
   buttons: { flexDirection: 'row', gap: 6 },
 });

@@ -30,7 +30,7 @@ export function SymptomBarRow({ symptom, values, seriesLabels, maxValue, fractio
       style={!isCompact && styles.row}
     >
       <Text style={!isCompact && styles.name}>{name}</Text>
-      <View style={[styles.bars, { paddingRight: VALUE_LABEL_WIDTH * fontScale }]}>
+      <View style={[!isCompact && styles.bars, { paddingRight: VALUE_LABEL_WIDTH * fontScale }]}>
         {values.map((value, index) => (
           <View key={SERIES_COLORS[index]} style={styles.row}>
             {value !== null && (
@@ -57,7 +57,7 @@ export function SymptomBarRow({ symptom, values, seriesLabels, maxValue, fractio
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { width: '44%' },
-  bars: { flexGrow: 1 },
+  bars: { flex: 1 },
   bar: { minWidth: 3, height: 10, borderRadius: RADII.pill },
   value: { flexShrink: 0 },
 });

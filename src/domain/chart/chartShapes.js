@@ -3,6 +3,7 @@
 const BASELINE_OFFSET_EM = 0.35;
 const LINE_WIDTH_EM = 0.2;
 const DENSE_LINE_WIDTH_EM = 0.12;
+const TICK_LENGTH_EM = 0.35;
 const TRIANGLE_SCALE = 1.25;
 
 export function getChartColors(theme) {
@@ -12,6 +13,7 @@ export function getChartColors(theme) {
     band: theme.band,
     bandEdge: theme.bandStrong,
     grid: theme.border,
+    tickMark: theme.borderStrong,
     doseLine: theme.breakfast.foreground,
     doseFill: theme.breakfast.track,
     doseText: theme.text,
@@ -39,6 +41,13 @@ function listBackgroundShapes({ plot, band, gridLines }, colors) {
     createRect(band, { fill: colors.band }),
     createPath([band.top, band.bottom].map(getLineCommand), { stroke: colors.bandEdge }),
   ];
+}
+
+function createTickMarks({ plot, labels, fontSize }, colors) {
+  const commands = labels
+    .filter(({ kind }) => kind === 'timeTick')
+    .map(({ tickX }) => `M${tickX},${plot.bottom} v${TICK_LENGTH_EM * fontSize}`);
+  return createPath(commands, { stroke: colors.tickMark });
 }
 
 function listDoseShapes({ plot, doseMarkers, labels }, colors) {
@@ -95,6 +104,7 @@ function createTextShape({ kind, text, box }, fontSize, colors) {
 export function listChartShapes(geometry, colors) {
   return [
     ...listBackgroundShapes(geometry, colors),
+    createTickMarks(geometry, colors),
     ...listDoseShapes(geometry, colors),
     ...listResultShapes(geometry, colors),
     ...geometry.labels.map((label) => createTextShape(label, geometry.fontSize, colors)),

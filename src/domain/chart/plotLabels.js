@@ -7,13 +7,15 @@ const BAND_LABEL_INSET = 4;
 // [x, y] directions from a point to its label, in order of preference.
 const LABEL_DIRECTIONS = [
   [0, -1],
-  [-0.5, -1],
-  [0.5, -1],
+  [-0.4, -1],
+  [0.4, -1],
   [0, 1],
-  [-1, -1],
-  [1, -1],
-  [-1, 1],
-  [1, 1],
+  [-0.8, -1],
+  [0.8, -1],
+  [-0.8, 1],
+  [0.8, 1],
+  [-1, 0.3],
+  [1, 0.3],
 ];
 
 /** In order of priority. A dense chart labels only its latest, highest and lowest results. */
@@ -24,7 +26,7 @@ function selectLabelledPoints({ points, isDense }) {
 }
 
 function listPointLabelBoxes(point, size, { plot, pointRadius }) {
-  const offsetX = size.width / 2 + POINT_CLEARANCE;
+  const offsetX = size.width / 2 + pointRadius + POINT_CLEARANCE;
   const offsetY = size.height / 2 + pointRadius + POINT_CLEARANCE;
   return LABEL_DIRECTIONS.map(([directionX, directionY]) =>
     createBox({ x: point.x + directionX * offsetX, y: point.y + directionY * offsetY }, size),

@@ -6,6 +6,7 @@ import { createClampedBox, estimateTextSize, hasOverlap } from './boxes';
 const MIN_DAY_COUNT = 14;
 const INSET_EM = 1.2;
 const TICK_SPACING_EM = 3;
+const MAX_TICK_COUNT = 10;
 const LABEL_OFFSET_EM = 1.2;
 const MIN_LABEL_GAP = 3;
 
@@ -40,7 +41,8 @@ function selectSpacedLabels(labels, anchorIndex, step = 1) {
 }
 
 export function buildTimeLabels(timeScale, plot, { range, width, fontSize, formatter }) {
-  const ticks = timeScale.ticks((plot.right - plot.left) / (TICK_SPACING_EM * fontSize));
+  const tickCount = (plot.right - plot.left) / (TICK_SPACING_EM * fontSize);
+  const ticks = timeScale.ticks(Math.min(tickCount, MAX_TICK_COUNT));
   const dates = ticks.map((tick) => tick.toISOString().slice(0, 10));
   const isMonthly = dates.every((date) => getDayOfMonth(date) === 1);
   const isMultiYear = getYear(range.startDate) !== getYear(range.endDate);
@@ -56,7 +58,7 @@ export function buildTimeLabels(timeScale, plot, { range, width, fontSize, forma
     const text = formatTick(date);
     const center = { x: timeScale(ticks[index]), y: plot.bottom + LABEL_OFFSET_EM * fontSize };
     const box = createClampedBox(center, estimateTextSize(text, fontSize), width);
-    return { kind: 'timeTick', text, box };
+    return { kind: 'timeTick', text, box, tickX: center.x };
   });
   return selectSpacedLabels(labels, Math.max(dates.findLastIndex(isYearStart), 0));
 }

@@ -1,13 +1,14 @@
 import { LIGHT_THEME } from '../../constants/theme';
 import { buildChartGeometry } from '../../domain/chart/buildChartGeometry';
+import { getChartStartDate } from '../../domain/chart/chartRanges';
 import { getChartColors, listChartShapes } from '../../domain/chart/chartShapes';
-import { filterByRange } from '../../domain/dateRanges';
+import { clampRangeStart, filterByRange } from '../../domain/dateRanges';
 import { listLabResults } from '../../domain/labResults';
 import { html } from './html';
 import { renderHeading } from './sections';
 
 // In points, for the width of A4 between the margins. The SVG scales to the page.
-const CHART_SIZE = { width: 523, plotHeight: 104, fontSize: 8 };
+const CHART_SIZE = { width: 523, plotHeight: 116, fontSize: 8 };
 
 function toKebabCase(name) {
   return name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
@@ -26,11 +27,11 @@ export function renderChart({ settings, labResults, doseChanges, formatter }, ra
   const tshResults = filterByRange(listLabResults(labResults, 'TSH'), range);
   if (tshResults.length === 0) return null;
 
+  const entries = { tshResults, doseChanges: filterByRange(doseChanges, range) };
   const geometry = buildChartGeometry({
     ...CHART_SIZE,
-    range,
-    tshResults,
-    doseChanges: filterByRange(doseChanges, range),
+    ...entries,
+    range: clampRangeStart(range, getChartStartDate(entries)),
     tshBand: settings,
     bandText: t('report.band.chartLabel'),
     formatter,

@@ -31,14 +31,14 @@ function renderDoseTile(state) {
 }
 
 function renderTimingTile({ settings, formatter: { t, formatClockTime, formatDuration } }) {
-  const gaps = GAPS_BY_MODE[settings.mode].map(
-    ({ name, settingName }) => `${t(`gaps.name.${name}`)} ${formatDuration(settings[settingName])}`,
+  const gapTexts = GAPS_BY_MODE[settings.mode].map(({ name, settingName }) =>
+    t(`report.timing.gaps.${name}`, { duration: formatDuration(settings[settingName]) }),
   );
   return renderTile({
     title: t('report.timing.title'),
     figure: formatClockTime(settings.doseTime),
     text: t(`settings.schedule.${settings.mode}.title`),
-    captions: [t('report.timing.gaps', { gaps: gaps.join(', ') })],
+    captions: gapTexts,
   });
 }
 
@@ -48,7 +48,7 @@ function renderBandTile({ settings, labResults, formatter }, range) {
   const tshResult = getLatestLabResult(filterByRange(labResults, range), 'TSH');
   const resultText =
     tshResult &&
-    t('report.band.latest', {
+    t('report.band.result', {
       value: formatLabValue(tshResult),
       date: formatDate(tshResult.date, DATE_STYLE),
     });
@@ -56,7 +56,7 @@ function renderBandTile({ settings, labResults, formatter }, range) {
     title: t('report.band.title'),
     figure: bandText,
     text: bandText ? settings.labUnits.TSH : t('labs.band.noBand'),
-    captions: [resultText],
+    captions: tshResult ? [t('report.band.latest'), resultText] : [],
   });
 }
 
