@@ -45,9 +45,11 @@ function listBandCornerBoxes(band, size) {
 export function buildPlotLabels(geometry, { bandText, fontSize, formatter }) {
   const { plot, band, points, pointRadius, doseMarkers } = geometry;
   const pointSize = { width: 2 * pointRadius, height: 2 * pointRadius };
+  const bandEdges = band ? [band.top, band.bottom] : [];
   const occupiedBoxes = [
     ...points.map((point) => createBox(point, pointSize)),
     ...doseMarkers.map(({ x }) => ({ ...plot, left: x, right: x })),
+    ...bandEdges.map((y) => ({ ...plot, top: y, bottom: y })),
   ];
   const labels = [];
 
