@@ -1,6 +1,5 @@
-import { filterByRange } from '../../domain/dateRanges';
 import { addDays, getMonthKey } from '../../domain/dates';
-import { listEntries } from '../../domain/months';
+import { getEntriesInRange } from '../../domain/exportRange';
 import { getObservedRange } from '../../domain/symptomDays';
 import { sortByFields } from '../../utils/sortByFields';
 
@@ -25,14 +24,7 @@ function listLogDays(state, range) {
   for (let date = startDate; date <= endDate; date = addDays(date, 1)) {
     ensureDay(date).isObserved = true;
   }
-  const entriesByListName = {
-    doseLogs: listEntries(state.months, 'doseLogs', range),
-    mealMarks: listEntries(state.months, 'mealMarks', range),
-    symptomLogs: listEntries(state.months, 'symptomLogs', range),
-    labResults: filterByRange(state.labResults, range),
-    doseChanges: filterByRange(state.doseChanges, range),
-  };
-  for (const [listName, entries] of Object.entries(entriesByListName)) {
+  for (const [listName, entries] of Object.entries(getEntriesInRange(state, range))) {
     for (const entry of entries) ensureDay(entry.date)[listName].push(entry);
   }
   return sortByFields([...daysByDate.values()], 'date').reverse();

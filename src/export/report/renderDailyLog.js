@@ -14,11 +14,15 @@ function renderEvent(title, entry) {
     ${renderNote(entry)}`;
 }
 
-function renderEntries(formatter, { mealMarks, symptomLogs, labResults, doseChanges }) {
+function renderEntries(
+  formatter,
+  { mealMarks, symptomLogs, labResults, doseChanges },
+  namesBySymptom,
+) {
   const { t, formatLabValue, formatTime } = formatter;
   const symptomNames = SYMPTOM_CODES.filter((code) =>
     symptomLogs.some(({ symptom }) => symptom === code),
-  ).map((code) => t(`symptoms.${code}`));
+  ).map((code) => namesBySymptom[code]);
   const mealTexts = mealMarks.map(({ at, utcOffsetMin }) =>
     t('report.log.meal', { time: formatTime(at, utcOffsetMin) }),
   );
@@ -36,23 +40,25 @@ function renderEntries(formatter, { mealMarks, symptomLogs, labResults, doseChan
 }
 
 // A block, because WebKit splits a table row of several lines across pages.
-function renderDay(formatter, day) {
+function renderDay(formatter, day, namesBySymptom) {
   return html`<div class="day unbreakable">
     <div class="day-date">${formatter.formatDate(day.date, DATE_STYLE)}</div>
     <div class="day-dose">${renderDose(formatter, day)}</div>
-    <div class="day-entries">${renderEntries(formatter, day)}</div>
+    <div class="day-entries">${renderEntries(formatter, day, namesBySymptom)}</div>
   </div>`;
 }
 
 export function renderDailyLog(state, range) {
   const { formatter } = state;
   const { t, formatDateTitle } = formatter;
+  // Translated once: ten years hold about 11,000 symptom logs.
+  const namesBySymptom = t('symptoms', { returnObjects: true });
   const months = listLogMonths(state, range).map((days, index) => {
     const headings = [
       index === 0 && renderHeading(t('report.log.title'), t('report.log.order')),
       html`<h3 class="month">${formatDateTitle(days[0].date, 'monthWithYear')}</h3>`,
     ];
-    const rows = days.map((day) => renderDay(formatter, day));
+    const rows = days.map((day) => renderDay(formatter, day, namesBySymptom));
     return renderHeadedList(headings, rows);
   });
   return html`<section>${months}</section>`;
