@@ -8,7 +8,7 @@ import { runOrLogError } from '../utils/logError';
  */
 export function createNotificationSync(notifier) {
   const scheduledItemsById = new Map();
-  const cancelledIds = new Set();
+  let cancelledIds = new Set();
 
   async function cancelItem(id) {
     await notifier.cancel(id);
@@ -19,7 +19,6 @@ export function createNotificationSync(notifier) {
   async function scheduleItem(item) {
     await notifier.schedule(item.id, item.fireAt, item.text);
     scheduledItemsById.set(item.id, item);
-    cancelledIds.delete(item.id);
   }
 
   function isUnchanged({ id, fireAt, text }) {
@@ -35,6 +34,8 @@ export function createNotificationSync(notifier) {
   async function syncNotifications(plannedItems, obsoleteIds) {
     const pendingIds = await notifier.getScheduledIds();
     const plannedIds = new Set(plannedItems.map(({ id }) => id));
+    // An id that stopped being obsolete may be delivered again, scheduled by a widget or the watch.
+    cancelledIds = new Set(obsoleteIds.filter((id) => cancelledIds.has(id)));
     const undismissedIds = obsoleteIds.filter((id) => !cancelledIds.has(id));
 
     // Cancel first, so that the pending count stays within the iOS limit of 64.

@@ -1,4 +1,5 @@
 import { buildData, buildDoseLog, setLocalTime, toInstant } from '../../test/builders';
+import { buildDoseEvent } from '../../test/eventBuilders';
 import { getFireAt, launchStore, silenceErrorLog } from '../../test/launchStore';
 
 const REMINDER_ID = 'reminder:2027-01-11';
@@ -108,4 +109,15 @@ test('a failed schedule call is retried on foreground', async () => {
   await app.actions.markDoseTaken();
   await app.actions.enterForeground();
   expect(await getFireAt(app, NUDGE_ID)).toBe(toInstant('2027-01-11T07:30'));
+});
+
+test('undo dismisses a delivered nudge that a widget scheduled', async () => {
+  const { actions, services } = await launchStore();
+  await services.notifier.schedule(NUDGE_ID, toInstant('2027-01-11T08:00'), 'Wait is over');
+  services.notifier.fireItem(NUDGE_ID);
+  setLocalTime('2027-01-11T08:05');
+  await services.eventQueue.sendEvent(buildDoseEvent('2027-01-11T07:00'));
+  await actions.deleteDose('2027-01-11');
+  await actions.waitUntilIdle();
+  expect(services.notifier.getDeliveredItems()).toEqual([]);
 });

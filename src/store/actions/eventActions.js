@@ -20,13 +20,12 @@ function parseValidEvents(queueItems) {
   });
 }
 
+/** Resolves to the keys of the queue items that are stored or discarded. */
 async function mergeQueuedEvents(context) {
-  const { eventQueue } = context.services;
   const { status } = context.getState();
   // Events wait in the queue until the stored data is readable again.
-  if (status === 'recovery') return;
-  const queueItems = await eventQueue.readEvents();
-  if (queueItems.length === 0) return;
+  if (status === 'recovery') return [];
+  const queueItems = await context.services.eventQueue.readEvents();
 
   const events = status === 'ready' ? parseValidEvents(queueItems) : [];
   // One write a month. No journal is needed: after an interruption the merge simply repeats.
@@ -36,13 +35,17 @@ async function mergeQueuedEvents(context) {
       mergeEvents(state, monthEvents, getCurrentInstant()),
     );
   }
-  await eventQueue.removeEvents(queueItems.map(({ key }) => key));
+  return queueItems.map(({ key }) => key);
 }
 
 /** Merges entries made outside the app and syncs the device. A failure leaves them queued. */
 export async function processPendingEvents(context) {
   await ensureLoaded(context);
-  await runOrLogError('mergeQueuedEvents', () => mergeQueuedEvents(context));
+  const mergedKeys = await runOrLogError('mergeQueuedEvents', () => mergeQueuedEvents(context));
   await syncDevice(context);
+  // Widgets draw the snapshot plus the queue, so an event leaves only once the snapshot holds it.
+  if (mergedKeys?.length > 0) {
+    await runOrLogError('removeEvents', () => context.services.eventQueue.removeEvents(mergedKeys));
+  }
   await checkRatingPrompt(context);
 }

@@ -116,3 +116,14 @@ test('500 events in two months merge with two writes', async () => {
   const { services } = await launchAndMerge(events, { now: '2027-02-22T09:00' });
   expect(services.storage.writtenKeys.map((key) => key.slice(-7))).toEqual(['2027-01', '2027-02']);
 });
+
+test('the snapshot holds a merged dose before its event leaves the queue', async () => {
+  const app = await launchStore({ now: NOW });
+  const { deviceState, eventQueue } = app.services;
+  let snapshotAtRemoval;
+  jest.spyOn(eventQueue, 'removeEvents').mockImplementation(async () => {
+    snapshotAtRemoval = deviceState.getState().widgetSnapshot;
+  });
+  await mergeOnForeground(app, [WATCH_EVENT]);
+  expect(snapshotAtRemoval.latestDose.takenAt).toBe(WATCH_EVENT.createdAt);
+});
