@@ -30,6 +30,7 @@ module.exports = defineConfig([
     rules: {
       curly: ['error', 'multi-line'],
       eqeqeq: 'error',
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'no-empty': 'error',
       'no-nested-ternary': 'error',
       'prefer-const': 'error',

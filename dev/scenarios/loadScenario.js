@@ -1,7 +1,7 @@
-import { SCENARIOS } from '.';
 import { getCalendarDate } from '../../src/domain/dates';
 import { createRepository } from '../../src/storage/createRepository';
 import { getCurrentInstant } from '../../src/utils/clock';
+import { SCENARIOS } from '.';
 
 export function buildScenario(scenarioName) {
   if (!SCENARIOS[scenarioName]) {

@@ -35,10 +35,7 @@ module.exports = [
     async prepareState(app) {
       await openLabForm(app);
       await app.typeText(app.t('labs.form.value'), '<1');
-      await app.typeText(
-        app.t('labs.form.note'),
-        'Home test kit, taken before breakfast. '.repeat(9),
-      );
+      await app.typeText(app.t('common.note'), 'Home test kit, taken before breakfast. '.repeat(9));
       await app.pressButton(app.t('labs.form.save'));
     },
   },

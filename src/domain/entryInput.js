@@ -5,7 +5,7 @@ import { ValidationError } from './ValidationError';
 /** An unchanged `savedDate` is always valid: after westward travel it can be later than `today`. */
 export function parseEntryDate(date, { savedDate, today }) {
   if (date !== savedDate && date > today) {
-    throw new ValidationError('labs.errors.futureDate', { fieldName: 'date' });
+    throw new ValidationError('errors.futureDate', { fieldName: 'date' });
   }
   return date;
 }
@@ -14,7 +14,7 @@ export function parseNoteInput(text) {
   const note = text.trim();
   if (note.length > MAX_NOTE_LENGTH) {
     const params = { max: MAX_NOTE_LENGTH, length: note.length };
-    throw new ValidationError('labs.errors.noteTooLong', { params });
+    throw new ValidationError('errors.noteTooLong', { params });
   }
   return note;
 }

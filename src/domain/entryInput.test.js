@@ -5,5 +5,5 @@ test('parseNoteInput accepts 1,000 characters after trimming', () => {
 });
 
 test('parseNoteInput rejects 1,001 characters', () => {
-  expect(() => parseNoteInput('a'.repeat(1001))).toThrow('labs.errors.noteTooLong');
+  expect(() => parseNoteInput('a'.repeat(1001))).toThrow('errors.noteTooLong');
 });

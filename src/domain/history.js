@@ -1,4 +1,5 @@
 import { getFirstDateOfMonth, getLastDateOfMonth } from './calendar';
+import { getEarliestDate, getLatestDate } from './dateRanges';
 import { addDays, getDayOfMonth, getWallClock } from './dates';
 import { getDoseForDate } from './doseChanges';
 import { getScheduledInstant } from './doseDate';
@@ -10,8 +11,10 @@ const MIN_YEAR = 1900;
 
 /** The first date from which every day is listed. A bedtime meal can predate onboarding. */
 export function getHistoryStartDate(state) {
-  const dates = [getTrackingStartDate(state), findEarliestEntry(state.months, 'mealMarks')?.date];
-  return dates.filter(Boolean).sort()[0];
+  return getEarliestDate(
+    getTrackingStartDate(state),
+    findEarliestEntry(state.months, 'mealMarks')?.date,
+  );
 }
 
 function listLatestEntryDates({ months, labResults, doseChanges }) {
@@ -31,7 +34,7 @@ export function hasEntries(state) {
 
 /** `calendarDate`, unless an entry made in a zone further east has a later date. */
 export function getHistoryEndDate(state, calendarDate) {
-  return [calendarDate, ...listLatestEntryDates(state)].sort().at(-1);
+  return getLatestDate(calendarDate, ...listLatestEntryDates(state));
 }
 
 /**

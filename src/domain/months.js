@@ -1,4 +1,5 @@
 // `months` maps `YYYY-MM` to that month's daily entries. Each entry list is sorted by date.
+import { filterByRange } from './dateRanges';
 import { getMonthKey } from './dates';
 
 export const EMPTY_MONTH = {
@@ -45,9 +46,9 @@ export function findLatestEntry(months, listName) {
 /** Entries dated from `startDate` through `endDate`, oldest first. */
 export function listEntries(months, listName, { startDate, endDate }) {
   const [startKey, endKey] = [getMonthKey(startDate), getMonthKey(endDate)];
-  return Object.keys(months)
+  const monthEntries = Object.keys(months)
     .filter((monthKey) => monthKey >= startKey && monthKey <= endKey)
     .sort()
-    .flatMap((monthKey) => months[monthKey][listName])
-    .filter(({ date }) => date >= startDate && date <= endDate);
+    .flatMap((monthKey) => months[monthKey][listName]);
+  return filterByRange(monthEntries, { startDate, endDate });
 }

@@ -1,12 +1,12 @@
+import { getEarliestDate } from './dateRanges';
 import { getCalendarDate } from './dates';
 import { findEarliestEntry } from './months';
 
 /** The earliest of onboarding, the first dose and the first symptom. Needs every month loaded. */
 export function getTrackingStartDate({ months, settings }) {
-  const dates = [
+  return getEarliestDate(
     getCalendarDate(settings.disclaimerAcceptedAt),
     findEarliestEntry(months, 'doseLogs')?.date,
     findEarliestEntry(months, 'symptomLogs')?.date,
-  ];
-  return dates.filter(Boolean).sort()[0];
+  );
 }

@@ -1,5 +1,4 @@
 import { buildYears } from '../../dev/scenarios';
-import { buildFormatter } from '../../test/buildFormatter';
 import {
   BEDTIME_SETTINGS,
   buildData,
@@ -11,6 +10,7 @@ import {
   listDates,
   toInstant,
 } from '../../test/builders';
+import { buildFormatter } from '../../test/buildFormatter';
 import { buildReportHtml } from './buildReportHtml';
 
 const LAST_90_DAYS = { startDate: '2027-04-02', endDate: '2027-06-30' };

@@ -1,8 +1,8 @@
 // The forms that onboarding and Settings share. Each calls `onSubmit` with settings fields.
 import { GAPS, GAPS_BY_MODE } from '../constants/gaps';
 import { useFormatter } from '../context/AppContext';
-import { hasTshBand } from '../domain/tshBand';
 import { parseGapInput, parseTshHighInput, parseTshLimitInput } from '../domain/settingsInput';
+import { hasTshBand } from '../domain/tshBand';
 import { useParsedForm } from './useParsedForm';
 
 function mapGaps(gaps, getValue) {

@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/de';
 import 'dayjs/locale/es';
-import { i18n } from '.';
 import { getWallClock, splitDuration } from '../domain/dates';
 import { getDatePatterns } from './datePatterns';
+import { i18n } from '.';
 
 /** The one place where values become text, for screens, notifications, widgets and the report. */
 export function createFormatter(locale) {

@@ -1,11 +1,28 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+function ActionIndicator({ isBusy }) {
+  const { primary } = useTheme();
+  if (isBusy) return <ActivityIndicator aria-hidden color={primary} />;
+  return <Icon name="chevron-forward" size={17} color="textMuted" />;
+}
+
 /** A row with an icon tile. With `onPress` it is a button, and `accessory` defaults to a chevron. */
-export function ListRow({ icon, tone, title, subtitle, accessory, onPress, style, ...props }) {
+export function ListRow({
+  icon,
+  tone,
+  title,
+  subtitle,
+  accessory,
+  isBusy,
+  onPress,
+  style,
+  ...props
+}) {
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
@@ -19,7 +36,7 @@ export function ListRow({ icon, tone, title, subtitle, accessory, onPress, style
           </Text>
         )}
       </View>
-      {accessory ?? (onPress && <Icon name="chevron-forward" size={17} color="textMuted" />)}
+      {accessory ?? (onPress && <ActionIndicator isBusy={isBusy} />)}
     </>
   );
   if (!onPress) {
@@ -32,6 +49,7 @@ export function ListRow({ icon, tone, title, subtitle, accessory, onPress, style
   return (
     <Touchable
       aria-label={subtitle ? `${title}, ${subtitle}` : title}
+      aria-busy={isBusy}
       onPress={onPress}
       style={[styles.row, style]}
       {...props}

@@ -2,11 +2,11 @@ import { useActions, useFormatter, useSettings } from '../../context/AppContext'
 import { getDoseStatus } from '../../domain/history';
 import { compareTshToBand } from '../../domain/tshBand';
 import { useDoseDate } from '../../hooks/useCurrentTime';
+import { formatDoseChange, formatLabResult, formatMealMark } from '../../i18n/entryText';
 import { Icon } from '../common/Icon';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { DOSE_STATUS_ICONS, ENTRY_APPEARANCE } from './entryAppearance';
-import { formatDoseChange, formatLabResult, formatMealMark } from './entryText';
 
 function EditableRow(props) {
   return (

@@ -5,12 +5,12 @@ import { getDayOfMonth } from '../../domain/dates';
 import { getDoseStatus } from '../../domain/history';
 import { useDayEntries } from '../../hooks/useDayEntries';
 import { useTheme } from '../../hooks/useTheme';
+import { formatDoseChange, formatLabResult, formatMealMark } from '../../i18n/entryText';
 import { Badge } from '../common/Badge';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { DOSE_STATUS_ICONS, ENTRY_APPEARANCE } from './entryAppearance';
-import { formatDoseChange, formatLabResult, formatMealMark } from './entryText';
 
 function formatDoseStatus(doseStatus, doseLog, { t, formatDoseLog }) {
   if (doseStatus === 'untracked') return null;

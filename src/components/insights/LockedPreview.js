@@ -45,7 +45,7 @@ export function LockedPreview() {
         />
       </HeroGradient>
       <Text variant="caption" color="textMuted" isCentered>
-        {t('insights.locked.freeLogging')}
+        {t('common.freeLogging')}
       </Text>
     </>
   );

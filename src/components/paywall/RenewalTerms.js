@@ -9,7 +9,7 @@ export function RenewalTerms({ plan }) {
     <Text variant="small" color="textMuted" isCentered style={styles.text}>
       {plan
         ? t(`paywall.plans.${plan.id}.renewal`, { price: plan.price })
-        : t('insights.locked.freeLogging')}
+        : t('common.freeLogging')}
     </Text>
   );
 }

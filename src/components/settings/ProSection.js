@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useActions, useAppState, useFormatter, useServices } from '../../context/AppContext';
 import { getCalendarDate } from '../../domain/dates';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsPro } from '../../hooks/useIsPro';
 import { useRestorePurchases } from '../../hooks/useRestorePurchases';
-import { useTheme } from '../../hooks/useTheme';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
@@ -49,14 +47,12 @@ function ManageSubscriptionRow() {
 
 function RestoreRow() {
   const { t } = useTranslation();
-  const { primary } = useTheme();
   const [restorePurchases, isRestoring] = useRestorePurchases();
   return (
     <ListRow
       icon="refresh"
       title={t('paywall.settings.restore')}
-      accessory={isRestoring ? <ActivityIndicator aria-hidden color={primary} /> : null}
-      aria-busy={isRestoring}
+      isBusy={isRestoring}
       onPress={restorePurchases}
     />
   );

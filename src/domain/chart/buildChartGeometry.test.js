@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { buildFormatter } from '../../../test/buildFormatter';
 import { buildDoseChange, buildLabResult } from '../../../test/builders';
+import { buildFormatter } from '../../../test/buildFormatter';
 import { sortByFields } from '../../utils/sortByFields';
 import { addDays } from '../dates';
 import { buildChartGeometry } from './buildChartGeometry';

@@ -5,7 +5,7 @@ const MIN_DOMAIN_RATIO = 5;
 const TOP_INSET_EM = 2;
 const BOTTOM_INSET_EM = 1;
 const MAJOR_TICK_SPACING_EM = 1.25;
-const MINOR_TICK_SPACING_EM = 2;
+const MINOR_TICK_SPACING_EM = 1.75;
 
 /** Maps a value to its distance from the top of the plot, on a log scale that holds `values`. */
 export function createValueScale(values, { plotHeight, fontSize }) {

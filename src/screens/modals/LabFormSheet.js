@@ -5,7 +5,6 @@ import { NoteField } from '../../components/common/fields/NoteField';
 import { PickerField } from '../../components/common/fields/PickerField';
 import { FormSheet } from '../../components/common/FormSheet';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { formatLabResult } from '../../components/history/entryText';
 import { LabFormButtons } from '../../components/labs/LabFormButtons';
 import { LabStatements } from '../../components/labs/LabStatements';
 import { LabUnitField } from '../../components/labs/LabUnitField';
@@ -16,6 +15,7 @@ import { LAB_TESTS } from '../../constants/labs';
 import { useActions, useFormatter } from '../../context/AppContext';
 import { useCurrentModal } from '../../context/ModalContext';
 import { useLabForm } from '../../hooks/useLabForm';
+import { formatLabResult } from '../../i18n/entryText';
 
 /** Edits `labResult`, or adds a result; `test` and `date` preselect those fields. */
 export function LabFormSheet({ labResult, date: initialDate, test: initialTest = 'TSH' }) {

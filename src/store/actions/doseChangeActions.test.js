@@ -69,7 +69,7 @@ describe('saveDoseChange', () => {
   });
 
   test.each([
-    [{ date: '2027-06-11', toMcg: 100 }, 'labs.errors.futureDate'],
+    [{ date: '2027-06-11', toMcg: 100 }, 'errors.futureDate'],
     [{ date: '2027-03-01', toMcg: 100 }, 'doseChanges.errors.duplicateDate'],
     [{ date: '2027-06-01', toMcg: 88 }, 'doseChanges.errors.noteRequired'],
   ])('rejects %j with %s', async (fields, messageKey) => {

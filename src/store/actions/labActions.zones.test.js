@@ -21,6 +21,6 @@ describe.each(['00:01', '23:59'])('on 1 March at %s', (time) => {
   test('saveLabResult rejects 2 March', async () => {
     const { actions } = await launchStore({ now });
     const fields = buildLabResult('2027-03-02', 2.1);
-    await expect(actions.saveLabResult(fields)).rejects.toThrow('labs.errors.futureDate');
+    await expect(actions.saveLabResult(fields)).rejects.toThrow('errors.futureDate');
   });
 });

@@ -5,7 +5,8 @@ import { getTopModal } from '../selectors';
 import { ensureLoaded } from './loadActions';
 import { closeModal, openModal } from './overlayActions';
 
-async function openSearchItem(context, test) {
+/** Opens the Lab Info sheet for a search item or a launcher shortcut. */
+export async function openLabInfo(context, test) {
   // After a cold start the item arrives before the stored data is read.
   await ensureLoaded(context);
   const state = context.getState();
@@ -22,7 +23,7 @@ async function openSearchItem(context, test) {
 export function subscribeToSearch(context) {
   const { searchIndex } = context.services;
   if (!searchIndex.isAvailable) return;
-  searchIndex.subscribeToOpenedItems((test) => openSearchItem(context, test));
+  searchIndex.subscribeToOpenedItems((test) => openLabInfo(context, test));
 }
 
 /** Indexes the bundled catalogue in the current language. The user's results are never indexed. */

@@ -1,11 +1,10 @@
-import { LAB_TESTS } from '../../constants/labs';
 import { SYMPTOM_CODES } from '../../constants/symptoms';
 import { logError } from '../../utils/logError';
 import { buildShortcuts } from '../../widgets/buildShortcuts';
-import { getTopModal } from '../selectors';
 import { markDoseTaken } from './doseActions';
 import { ensureLoaded } from './loadActions';
-import { openModal, removeModal, showToast } from './overlayActions';
+import { openModal, showToast } from './overlayActions';
+import { openLabInfo } from './searchActions';
 import { logSymptom } from './symptomActions';
 
 async function applyDoseShortcut(context, { actionId }) {
@@ -30,13 +29,6 @@ async function applySymptomShortcut(context, { symptom }) {
   showToast(context, 'success', t(messageKey, { symptom: t(`symptoms.${symptom}`) }));
 }
 
-function applyLabShortcut(context, { test }) {
-  if (!LAB_TESTS.includes(test)) return;
-  const topModal = getTopModal(context.getState());
-  if (topModal?.name === 'labInfo') removeModal(context, topModal.key);
-  openModal(context, 'labInfo', { test });
-}
-
 async function applyShortcut(context, params) {
   await ensureLoaded(context);
   // The app opens on onboarding or on the recovery screen, which say what to do.
@@ -44,7 +36,7 @@ async function applyShortcut(context, params) {
   try {
     if (params.intent === 'markDoseTaken') await applyDoseShortcut(context, params);
     if (params.intent === 'logSymptom') await applySymptomShortcut(context, params);
-    if (params.intent === 'openLabInfo') await applyLabShortcut(context, params);
+    if (params.intent === 'openLabInfo') await openLabInfo(context, params.test);
   } catch (error) {
     logError('applyShortcut', error);
     showToast(context, 'error', context.getState().formatter.t('errors.saveFailed'));

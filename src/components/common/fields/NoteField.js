@@ -9,7 +9,7 @@ export function NoteField({ form, placeholder, isOptional = true }) {
     <TextField
       form={form}
       name="note"
-      label={t('labs.form.note')}
+      label={t('common.note')}
       placeholder={placeholder}
       isOptional={isOptional}
       multiline
