@@ -60,6 +60,8 @@ const styles = StyleSheet.create({
     gap: 10,
     marginHorizontal: SCREEN_MARGIN,
     borderRadius: RADII.button,
+    // A toast can cover a sheet's Close button, which must stay usable.
+    pointerEvents: 'none',
   },
   message: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import { SYMPTOM_CODES } from '../../constants/symptoms';
+import { formatLabResult } from '../../i18n/entryText';
 import { formatChangeTitle } from '../../i18n/insightsText';
 import { html } from './html';
 import { listLogMonths } from './listLogMonths';
@@ -19,7 +20,7 @@ function renderEntries(
   { mealMarks, symptomLogs, labResults, doseChanges },
   namesBySymptom,
 ) {
-  const { t, formatLabValue, formatTime } = formatter;
+  const { t, formatTime } = formatter;
   const symptomNames = SYMPTOM_CODES.filter((code) =>
     symptomLogs.some(({ symptom }) => symptom === code),
   ).map((code) => namesBySymptom[code]);
@@ -31,10 +32,7 @@ function renderEntries(
       const change = formatChangeTitle(formatter, doseChange);
       return renderEvent(t('report.log.doseChange', { change }), doseChange);
     }),
-    labResults.map((labResult) => {
-      const name = t(`labs.names.${labResult.test}`);
-      return renderEvent(`${name} ${formatLabValue(labResult)} ${labResult.unit}`, labResult);
-    }),
+    labResults.map((labResult) => renderEvent(formatLabResult(labResult, formatter), labResult)),
     [mealTexts, symptomNames].map((texts) => texts.length > 0 && html`<p>${texts.join(', ')}</p>`),
   ];
 }
