@@ -22,6 +22,7 @@ module.exports = defineConfig({
   projects: [
     { name: 'flows', testMatch: 'flows/*.spec.js' },
     { name: 'accessibility', testMatch: 'accessibility.spec.js' },
+    { name: 'bench', testDir: 'bench', testMatch: 'screens.bench.js', timeout: 0 },
     {
       name: 'screenshots-en',
       testMatch: 'screenshots.spec.js',
