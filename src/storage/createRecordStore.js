@@ -38,9 +38,23 @@ export function createRecordStore({ storage, createId }) {
     return (await storage.getAllKeys()).filter((key) => key.startsWith(DATA_KEY_PREFIX));
   }
 
+  // After a failed setItem, iOS keeps the value in memory and stores it with the next write.
+  async function writeKeyOrRollBack(key, text) {
+    const previousText = await storage.getItem(key);
+    try {
+      await storage.setItem(key, text);
+    } catch (error) {
+      const rollback =
+        previousText === null ? storage.multiRemove([key]) : storage.setItem(key, previousText);
+      // It restores the value in memory even when its own write fails too.
+      await Promise.allSettled([rollback]);
+      throw error;
+    }
+  }
+
   function writeManifest(generation) {
     const manifest = { schemaVersion: SCHEMA_VERSION, generation };
-    return storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
+    return writeKeyOrRollBack(MANIFEST_KEY, JSON.stringify(manifest));
   }
 
   function writeKeys(prefix, records) {
@@ -88,11 +102,11 @@ export function createRecordStore({ storage, createId }) {
     await flushJournal();
     if (records.length === 1) {
       const [[name, text]] = records;
-      await storage.setItem(keyPrefix + name, text);
+      await writeKeyOrRollBack(keyPrefix + name, text);
       return;
     }
     // multiSet is not atomic on iOS, so the journal write is the commit point.
-    await storage.setItem(keyPrefix + JOURNAL_RECORD, JSON.stringify(records));
+    await writeKeyOrRollBack(keyPrefix + JOURNAL_RECORD, JSON.stringify(records));
     journalRecords = records;
     await runOrLogError('flushJournal', flushJournal);
   }

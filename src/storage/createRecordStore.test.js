@@ -74,3 +74,35 @@ test('writeRecords refuses a record that Android could not read back', async () 
     'has 2000000 bytes',
   );
 });
+
+describe('when a failed setItem keeps its value, as on iOS', () => {
+  function failNextSetItem(storage) {
+    jest.spyOn(storage, 'setItem').mockImplementationOnce(async (key, text) => {
+      storage.entries.set(key, text);
+      throw new Error('Disk is full');
+    });
+  }
+
+  test('a failed replacement keeps the old records after the stale ones are removed', async () => {
+    const { storage, recordStore } = await createFilledStore();
+    failNextSetItem(storage);
+    await expect(recordStore.replaceRecords(buildRecords('new'))).rejects.toThrow('Disk is full');
+    await recordStore.removeStaleRecords();
+    expect(await readAfterRelaunch(storage)).toEqual(['old', 'old']);
+  });
+
+  test('a failed journal write does not override a later write', async () => {
+    const { storage, recordStore } = await createFilledStore();
+    failNextSetItem(storage);
+    await expect(recordStore.writeRecords(buildRecords('new'))).rejects.toThrow('Disk is full');
+    await recordStore.writeRecords([['first', 'later']]);
+    expect(await readAfterRelaunch(storage)).toEqual(['later', 'old']);
+  });
+
+  test('a failed write of one record changes nothing', async () => {
+    const { storage, recordStore } = await createFilledStore();
+    failNextSetItem(storage);
+    await expect(recordStore.writeRecords([['first', 'new']])).rejects.toThrow('Disk is full');
+    expect(await readAfterRelaunch(storage)).toEqual(['old', 'old']);
+  });
+});
