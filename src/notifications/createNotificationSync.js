@@ -1,4 +1,5 @@
 import { runOrLogError } from '../utils/logError';
+import { getNotificationKind } from './notificationIds';
 
 /**
  * Applies the difference between a plan and the notifier's pending items.
@@ -17,6 +18,8 @@ export function createNotificationSync(notifier) {
   }
 
   async function scheduleItem(item) {
+    // A nudge that was delivered before its countdown restarted would say that the wait is over.
+    if (getNotificationKind(item.id) === 'waitNudge') await notifier.cancel(item.id);
     await notifier.schedule(item.id, item.fireAt, item.text);
     scheduledItemsById.set(item.id, item);
   }

@@ -131,3 +131,16 @@ describe('exact alarms', () => {
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 });
+
+test('getScheduledIds omits an overdue inexact alarm, which a sync would cancel', async () => {
+  jest.setSystemTime(new Date('2027-01-11T07:05'));
+  const buildRequest = (date) => ({
+    identifier: `reminder:${date}`,
+    trigger: { type: 'date', value: Date.parse(`${date}T07:00`) },
+  });
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue(
+    ['2027-01-11', '2027-01-12'].map(buildRequest),
+  );
+
+  expect(await createNotifier().getScheduledIds()).toEqual(['reminder:2027-01-12']);
+});

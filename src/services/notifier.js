@@ -22,7 +22,7 @@ import { logError, runOrLogError } from '../utils/logError';
  *   ISO instant. Replaces a pending item with the same id. Does nothing without permission.
  * @property {(id: string) => Promise<void>} cancel Removes the item, pending or delivered.
  * @property {() => Promise<void>} cancelAll Removes all items, pending or delivered.
- * @property {() => Promise<string[]>} getScheduledIds Pending items only.
+ * @property {() => Promise<string[]>} getScheduledIds Pending items that are not due yet.
  * @property {(listener: (action: NotificationAction) => Promise<void>) => () => void}
  *   subscribeToActions Returns the unsubscribe function. Call it once, at the entry's module
  *   scope: Android delivers actions to a killed app without mounting any component.
@@ -119,6 +119,12 @@ function buildRequest(id, fireAt, text) {
   };
 }
 
+// Android lists an inexact alarm until it fires, up to an hour late. A sync in that interval would
+// cancel it, because a plan has no past items.
+function isOverdue({ trigger }) {
+  return trigger?.type === 'date' && trigger.value <= Date.now();
+}
+
 function buildAction({ date, request }) {
   // `date` is in seconds on iOS and in milliseconds on Android.
   const deliveredAt = new Date(Platform.OS === 'ios' ? date * 1000 : date).toISOString();
@@ -202,7 +208,7 @@ export function createNotifier() {
 
     async getScheduledIds() {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
-      return requests.map((request) => request.identifier);
+      return requests.filter((request) => !isOverdue(request)).map(({ identifier }) => identifier);
     },
 
     subscribeToActions,
