@@ -2,6 +2,7 @@ import { buildNotificationPlan } from '../notifications/buildNotificationPlan';
 import { listObsoleteIds } from '../notifications/listObsoleteIds';
 import { getCurrentInstant } from '../utils/clock';
 import { runOrLogError } from '../utils/logError';
+import { refreshTimeZone } from '../utils/refreshTimeZone';
 import { buildSnapshot } from '../widgets/buildSnapshot';
 
 async function applyNotificationPlan({ getState, setState, services, notificationSync }) {
@@ -37,7 +38,11 @@ export function syncDevice(context) {
   return context.enqueueSyncTask(async () => {
     // Unreadable data leaves the existing reminders in place.
     if (['loading', 'recovery'].includes(context.getState().status)) return;
-    await runOrLogError('syncNotifications', () => applyNotificationPlan(context));
-    await publishSnapshot(context);
+    refreshTimeZone();
+    // In parallel: a widget tap that starts the process must not wait for 60 schedule calls.
+    await Promise.all([
+      runOrLogError('syncNotifications', () => applyNotificationPlan(context)),
+      publishSnapshot(context),
+    ]);
   });
 }

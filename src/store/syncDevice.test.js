@@ -121,3 +121,39 @@ test('undo dismisses a delivered nudge that a widget scheduled', async () => {
   await actions.waitUntilIdle();
   expect(services.notifier.getDeliveredItems()).toEqual([]);
 });
+
+test('a mark dismisses the delivered reminder of the unmarked previous date', async () => {
+  const { actions, services } = await launchStore();
+  services.notifier.fireItem(REMINDER_ID);
+  setLocalTime('2027-01-12T06:30');
+  await actions.markDoseTaken();
+  await actions.waitUntilIdle();
+  expect(services.notifier.getDeliveredItems()).toEqual([]);
+});
+
+test('a mark dismisses the delivered nudge of the previous date', async () => {
+  const { actions, services } = await launchWithDose('2027-01-11T07:00', '2027-01-11T07:10');
+  services.notifier.fireItem(NUDGE_ID);
+  setLocalTime('2027-01-12T06:30');
+  await actions.markDoseTaken();
+  await actions.waitUntilIdle();
+  expect(services.notifier.getDeliveredItems()).toEqual([]);
+});
+
+test('a countdown that runs again dismisses its delivered nudge', async () => {
+  const { actions, services } = await launchWithDose('2027-01-11T07:00', '2027-01-11T07:10');
+  setLocalTime('2027-01-11T08:00');
+  services.notifier.fireItem(NUDGE_ID);
+  await actions.saveDose({ date: '2027-01-11', time: '07:30' });
+  await actions.waitUntilIdle();
+  expect(services.notifier.getDeliveredItems()).toEqual([]);
+});
+
+test('the widgets receive a mark without waiting for the notifier', async () => {
+  const { actions, services } = await launchStore();
+  jest.spyOn(services.notifier, 'getScheduledIds').mockReturnValue(new Promise(() => {}));
+  const publishSpy = jest.spyOn(services.widgets, 'publishSnapshot');
+  await actions.markDoseTaken();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(publishSpy.mock.lastCall).toMatchObject([{ latestDose: { date: '2027-01-11' } }]);
+});

@@ -6,6 +6,7 @@ import { addDoseLog, getDoseLog, removeDoseLog, replaceDoseLog } from '../../dom
 import { isActionHandled, recordHandledAction } from '../../domain/handledActions';
 import { getLateDoseTargetDate } from '../../domain/lateDose';
 import { getCurrentInstant } from '../../utils/clock';
+import { refreshTimeZone } from '../../utils/refreshTimeZone';
 import { updateMonths } from '../updateData';
 import { ensureLoaded } from './loadActions';
 import { checkRatingPrompt } from './ratingActions';
@@ -30,6 +31,7 @@ function createDoseLog({ services }, state, { date, takenAt, source, doseMcg }) 
 export async function markDoseTaken(context, { source = 'app', actionId } = {}) {
   const takenAt = getCurrentInstant();
   await ensureLoaded(context);
+  refreshTimeZone();
   const date = getDoseDate(takenAt, context.getState().settings.mode);
 
   let isNew = false;

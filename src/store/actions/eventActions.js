@@ -7,6 +7,7 @@ import { logError, runOrLogError } from '../../utils/logError';
 import { syncDevice } from '../syncDevice';
 import { updateMonths } from '../updateData';
 import { ensureLoaded } from './loadActions';
+import { showToast } from './overlayActions';
 import { checkRatingPrompt } from './ratingActions';
 
 function parseValidEvents(queueItems) {
@@ -20,6 +21,20 @@ function parseValidEvents(queueItems) {
   });
 }
 
+async function storeMonthEvents(context, events) {
+  try {
+    await updateMonths(context, [events[0].date], (state) =>
+      mergeEvents(state, events, getCurrentInstant()),
+    );
+  } catch (error) {
+    // Without a message, Today would show a dose that a widget marked as simply not marked.
+    const hasDose = events.some(({ type }) => type === 'dose');
+    const { t } = context.getState().formatter;
+    showToast(context, 'error', t(hasDose ? 'errors.doseSaveFailed' : 'errors.saveFailed'));
+    throw error;
+  }
+}
+
 /** Resolves to the keys of the queue items that are stored or discarded. */
 async function mergeQueuedEvents(context) {
   const { status } = context.getState();
@@ -31,9 +46,7 @@ async function mergeQueuedEvents(context) {
   // One write a month. No journal is needed: after an interruption the merge simply repeats.
   for (const monthKey of new Set(events.map(({ date }) => getMonthKey(date)))) {
     const monthEvents = events.filter(({ date }) => getMonthKey(date) === monthKey);
-    await updateMonths(context, [monthEvents[0].date], (state) =>
-      mergeEvents(state, monthEvents, getCurrentInstant()),
-    );
+    await storeMonthEvents(context, monthEvents);
   }
   return queueItems.map(({ key }) => key);
 }

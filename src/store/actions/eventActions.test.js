@@ -127,3 +127,12 @@ test('the snapshot holds a merged dose before its event leaves the queue', async
   await mergeOnForeground(app, [WATCH_EVENT]);
   expect(snapshotAtRemoval.latestDose.takenAt).toBe(WATCH_EVENT.createdAt);
 });
+
+test('a widget mark that cannot be stored shows an error', async () => {
+  const deviceState = { storageFailure: 'write' };
+  const { getState } = await launchAndMerge([buildDoseEvent('2027-01-11T07:02')], { deviceState });
+  expect(getState().toast).toEqual({
+    type: 'error',
+    message: 'Couldn’t save this dose. Try again.',
+  });
+});

@@ -1,3 +1,4 @@
+import { runOrLogError } from '../../utils/logError';
 import { getReadyState, loadLaunchData, loadLaunchDataOnce, loadMonths } from '../loadData';
 
 // Small enough that a tap queued behind one batch is not noticeably delayed.
@@ -12,6 +13,14 @@ export async function reloadData(context) {
   await context.enqueueStorageTask(() => loadLaunchData(context));
   const { status, recoveryReason } = context.getState();
   if (status === 'recovery') throw new Error(`Reload failed with recoveryReason ${recoveryReason}`);
+}
+
+// With no screen to offer "Try again", one failed read would last as long as the process.
+export function loadOrRetry(context) {
+  const { status, recoveryReason } = context.getState();
+  return status === 'recovery' && recoveryReason === 'readFailed'
+    ? runOrLogError('reloadData', () => reloadData(context))
+    : ensureLoaded(context);
 }
 
 /** Loads the next batch of history, newest first. */

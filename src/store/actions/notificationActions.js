@@ -1,7 +1,7 @@
 import { runOrLogError } from '../../utils/logError';
 import { syncDevice } from '../syncDevice';
 import { markDoseTaken } from './doseActions';
-import { ensureLoaded, waitUntilIdle } from './loadActions';
+import { loadOrRetry, waitUntilIdle } from './loadActions';
 import { showToast } from './overlayActions';
 
 export async function requestNotificationPermission(context) {
@@ -17,7 +17,7 @@ export async function openExactAlarmSettings({ notificationSync, services }) {
 
 /** Applies a reminder's "Mark taken" action, possibly with no screen mounted. */
 export async function applyNotificationAction(context, { actionId, deliveredAt }) {
-  await ensureLoaded(context);
+  await loadOrRetry(context);
   const { status, settings, formatter } = context.getState();
   // A reminder from before onboarding belongs to data that the user has deleted.
   if (status === 'onboarding' || deliveredAt < settings.disclaimerAcceptedAt) return;

@@ -1,5 +1,10 @@
 import { setLocalTime, toInstant } from '../../../test/builders';
-import { createTestServices, launchStore, relaunchStore } from '../../../test/launchStore';
+import {
+  createTestServices,
+  launchStore,
+  relaunchStore,
+  silenceErrorLog,
+} from '../../../test/launchStore';
 import { getDoseLog } from '../../domain/doseLogs';
 import { createAppStore } from '../createAppStore';
 
@@ -50,4 +55,13 @@ test('a response delivered before onboarding is ignored', async () => {
 test('the action rejects when the write fails', async () => {
   const { services } = await launchStore({ now: NOW, deviceState: { storageFailure: 'write' } });
   await expect(services.notifier.sendAction(RESPONSE)).rejects.toThrow('Simulated write failure');
+});
+
+test('the action marks the dose after an earlier read failure in the same process', async () => {
+  silenceErrorLog();
+  const deviceState = { storageFailure: 'read' };
+  const { services, getState } = await launchStore({ now: NOW, deviceState });
+  services.deviceState.setState({ storageFailure: 'none' });
+  await services.notifier.sendAction(RESPONSE);
+  expect(getDoseLog(getState().months, '2027-01-11')).toMatchObject({ source: 'lock' });
 });

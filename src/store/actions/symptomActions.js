@@ -1,6 +1,7 @@
 import { getCalendarDate } from '../../domain/dates';
 import { getSymptomLog, removeSymptomLog, upsertSymptomLog } from '../../domain/symptomLogs';
 import { getCurrentInstant } from '../../utils/clock';
+import { refreshTimeZone } from '../../utils/refreshTimeZone';
 import { updateMonths } from '../updateData';
 
 function createSymptomLog({ services }, symptomDay, source) {
@@ -18,6 +19,7 @@ export function toggleSymptom(context, date, symptom) {
 
 /** Logs `symptom` for today. It never toggles: a repeat resolves to false. */
 export function logSymptom(context, { symptom, source }) {
+  refreshTimeZone();
   const symptomDay = { date: getCalendarDate(getCurrentInstant()), symptom };
   return updateMonths(context, [symptomDay.date], ({ months }) =>
     getSymptomLog(months, symptomDay)

@@ -3,15 +3,7 @@ import { runOrLogError } from '../../utils/logError';
 import { buildSnapshot } from '../../widgets/buildSnapshot';
 import { syncDevice } from '../syncDevice';
 import { markDoseTaken } from './doseActions';
-import { ensureLoaded, reloadData, waitUntilIdle } from './loadActions';
-
-// With no screen to offer "Try again", one failed read would last as long as the process.
-function loadOrRetry(context) {
-  const { status, recoveryReason } = context.getState();
-  return status === 'recovery' && recoveryReason === 'readFailed'
-    ? runOrLogError('reloadData', () => reloadData(context))
-    : ensureLoaded(context);
-}
+import { loadOrRetry, waitUntilIdle } from './loadActions';
 
 /** The widgets show `failure` until the next sync replaces the snapshot. */
 function publishFailure({ enqueueSyncTask, getState, services }, failure) {
