@@ -3,6 +3,7 @@ import { AppState, Dimensions } from 'react-native';
 import { App } from '../App';
 import { FakeDateTimePicker, FakeWebView } from '../dev/nativeViews.fake';
 import { MODAL_TRANSITION_MS } from '../src/constants/theme';
+import { TAB_ROLE } from '../src/navigation/TabBar';
 import { createAppStore } from '../src/store/createAppStore';
 import { setLocalTime } from './builders';
 import { createTestServices } from './launchStore';
@@ -51,7 +52,7 @@ export function pressButton(name) {
 }
 
 export function openTab(name) {
-  return pressControl('tab', name);
+  return pressControl(TAB_ROLE, name);
 }
 
 export async function typeText(label, text) {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useActions, useAppState } from '../context/AppContext';
 import { getTopModal } from '../store/selectors';
 import { ModalLayer } from './ModalLayer';
@@ -21,17 +22,20 @@ export function ModalHost() {
       navigationBarTranslucent
       onRequestClose={dismissTopModal}
     >
-      {modals.map(({ key, name, params, isClosing }) => (
-        <ModalLayer
-          key={key}
-          modalKey={key}
-          name={name}
-          params={params}
-          isClosing={isClosing}
-          isTop={key === topModal?.key}
-        />
-      ))}
-      {topModal && <ToastHost />}
+      {/* A native SafeAreaView cannot reach the provider outside the Modal. */}
+      <SafeAreaProvider>
+        {modals.map(({ key, name, params, isClosing }) => (
+          <ModalLayer
+            key={key}
+            modalKey={key}
+            name={name}
+            params={params}
+            isClosing={isClosing}
+            isTop={key === topModal?.key}
+          />
+        ))}
+        {topModal && <ToastHost />}
+      </SafeAreaProvider>
     </Modal>
   );
 }

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
@@ -9,6 +9,9 @@ import { useTabBarOffset } from '../hooks/useTabBarOffset';
 import { useTheme } from '../hooks/useTheme';
 import { TABS } from './tabs';
 
+// iOS maps the tab role to no trait, so VoiceOver would read a tab as plain text.
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 function TabButton({ name, isActive, onPress }) {
   const { t } = useTranslation();
   const { activeTab } = useTheme();
@@ -16,7 +19,7 @@ function TabButton({ name, isActive, onPress }) {
   const color = isActive ? 'onActiveTab' : 'onTabBar';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={label}
       aria-selected={isActive}
       // Five labels leave no room to scale; iOS enlarges one on a long press instead.

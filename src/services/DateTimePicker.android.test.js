@@ -18,6 +18,7 @@ function renderPicker(overrides) {
     ...overrides,
   };
   render(<DateTimePicker {...props} />);
+  jest.runOnlyPendingTimers();
   return { props, dialogOptions: DateTimePickerAndroid.open.mock.lastCall[0] };
 }
 
@@ -35,6 +36,23 @@ test('DateTimePicker opens the dialog on mount', () => {
     is24Hour: true,
     firstDayOfWeek: 1,
   });
+});
+
+test('DateTimePicker leaves the first frame to a Modal that mounts with it', () => {
+  render(<DateTimePicker mode="time" value="07:00" />);
+
+  jest.advanceTimersByTime(17);
+
+  expect(DateTimePickerAndroid.open).not.toHaveBeenCalled();
+});
+
+test('DateTimePicker opens no dialog after an immediate unmount', () => {
+  render(<DateTimePicker mode="time" value="07:00" />);
+
+  screen.unmount();
+  jest.runOnlyPendingTimers();
+
+  expect(DateTimePickerAndroid.open).not.toHaveBeenCalled();
 });
 
 test('DateTimePicker renders nothing', () => {

@@ -7,6 +7,9 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { logError, runOrLogError } from '../utils/logError';
 
+// Android stacks dialogs in the order of opening, and a Modal that mounts together with the picker
+// opens on the next frame. Without this delay it could cover the picker.
+const DIALOG_DELAY_MS = 100;
 const MINUTES_PER_DAY = 24 * 60;
 const ICU_WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 const VALUE_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
@@ -83,17 +86,22 @@ function DialogPicker(props) {
       reportResult(selectedDate);
     }
 
-    DateTimePickerAndroid.open({
-      ...getDialogOptions(),
-      onValueChange: (_event, date) => finishDialog(date),
-      onDismiss: () => finishDialog(null),
-      onError: (error) => {
-        logError('DateTimePickerAndroid.open', error);
-        finishDialog(null);
-      },
-    });
+    function openDialog() {
+      DateTimePickerAndroid.open({
+        ...getDialogOptions(),
+        onValueChange: (_event, date) => finishDialog(date),
+        onDismiss: () => finishDialog(null),
+        onError: (error) => {
+          logError('DateTimePickerAndroid.open', error);
+          finishDialog(null);
+        },
+      });
+    }
+
+    const timeoutId = setTimeout(openDialog, DIALOG_DELAY_MS);
 
     return () => {
+      clearTimeout(timeoutId);
       if (!isOpen) return;
       isOpen = false;
       runOrLogError('DateTimePickerAndroid.dismiss', () => DateTimePickerAndroid.dismiss(mode));

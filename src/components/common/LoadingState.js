@@ -5,8 +5,13 @@ import { useTheme } from '../../hooks/useTheme';
 export function LoadingState({ style }) {
   const { t } = useTranslation();
   return (
-    <View style={[styles.container, style]}>
-      <ActivityIndicator aria-label={t('common.loading')} size="large" color={useTheme().primary} />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.container, style]}
+    >
+      <ActivityIndicator aria-hidden size="large" color={useTheme().primary} />
     </View>
   );
 }

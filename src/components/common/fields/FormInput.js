@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { FONTS } from '../../../constants/theme';
 import { useTheme } from '../../../hooks/useTheme';
@@ -9,6 +10,7 @@ import { useInputBoxStyle } from './useInputBoxStyle';
 /** The text box of a field from `useFormField`, without its label and error. */
 export function FormInput({ field, label, unit, isNumeric, style, inputStyle, ...inputProps }) {
   const { value, setValue, registerInput, errorMessage } = field;
+  const { t } = useTranslation();
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle({ isFocused, hasError: Boolean(errorMessage) });
@@ -20,6 +22,12 @@ export function FormInput({ field, label, unit, isNumeric, style, inputStyle, ..
     revealView(boxRef);
   }
 
+  function stopEditing() {
+    setIsFocused(false);
+    // Otherwise the closing keyboard would scroll back to this input.
+    revealView(null);
+  }
+
   return (
     <View ref={boxRef} style={[boxStyle, style]}>
       <TextInput
@@ -28,10 +36,11 @@ export function FormInput({ field, label, unit, isNumeric, style, inputStyle, ..
         value={value}
         onChangeText={setValue}
         onFocus={startEditing}
-        onBlur={() => setIsFocused(false)}
+        onBlur={stopEditing}
         inputMode={isNumeric ? 'decimal' : 'text'}
-        // The iOS decimal pad has no return key; this adds a Done bar above it.
         enterKeyHint={isNumeric ? 'done' : undefined}
+        // The iOS decimal pad has no return key, and the bar that replaces it defaults to English.
+        inputAccessoryViewButtonLabel={isNumeric ? t('shortcuts.done') : undefined}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={theme.textMuted}
         cursorColor={theme.primary}

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../context/AppContext';
 import { useFormField } from '../../../hooks/useFormField';
+import { useRevealView } from '../FormScrollView';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -15,6 +16,8 @@ export function PickerField({ form, name, label, mode, isInitiallyOpen = false }
   const { formatClockTime, formatDate } = useFormatter();
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   const boxStyle = useInputBoxStyle({ isFocused: isOpen, hasError: Boolean(errorMessage) });
+  const containerRef = useRef(null);
+  const revealView = useRevealView();
   const isTime = mode === 'time';
   const valueText = isTime ? formatClockTime(value) : formatDate(value, 'longWithYear');
 
@@ -23,8 +26,13 @@ export function PickerField({ form, name, label, mode, isInitiallyOpen = false }
     setIsOpen(!isOpen);
   }
 
+  // The inline picker of iOS enlarges the container, possibly beyond the viewport.
+  function revealOpenPicker() {
+    if (isOpen) revealView(containerRef);
+  }
+
   return (
-    <View style={styles.container}>
+    <View ref={containerRef} onLayout={revealOpenPicker} style={styles.container}>
       <Field label={label} errorMessage={errorMessage}>
         <Touchable
           aria-label={`${label}, ${valueText}`}
