@@ -3,7 +3,7 @@ import labCatalog from '../../content/labInfo.json';
 import { buildSearchItem } from '../../widgets/buildSearchItem';
 import { getTopModal } from '../selectors';
 import { ensureLoaded } from './loadActions';
-import { closeModal, openModal } from './overlayActions';
+import { openModal, removeModal } from './overlayActions';
 
 /** Opens the Lab Info sheet for a search item or a launcher shortcut. */
 export async function openLabInfo(context, test) {
@@ -15,7 +15,7 @@ export async function openLabInfo(context, test) {
   // openModal ignores a second modal of the same name, so the open one is replaced.
   const topModal = getTopModal(state);
   if (topModal?.name === 'labInfo' && topModal.params.test !== test) {
-    closeModal(context, topModal.key);
+    removeModal(context, topModal.key);
   }
   openModal(context, 'labInfo', { test });
 }
