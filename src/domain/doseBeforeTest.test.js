@@ -17,3 +17,13 @@ test('without a change, a test since tracking began reflects the current dose', 
 test('without a change, the dose before tracking began is unknown', () => {
   expect(getDoseBeforeTest(buildData(), '2024-05-01').doseMcg).toBeNull();
 });
+
+test('a later change leaves the dose before tracking began unknown', () => {
+  const data = buildData({ doseChanges: [buildDoseChange('2027-03-01', 25, 50)] });
+  expect(getDoseBeforeTest(data, '2026-12-20').doseMcg).toBeNull();
+});
+
+test('a change from before tracking began gives the dose of an earlier test', () => {
+  const data = buildData({ doseChanges: [buildDoseChange('2026-11-01', 25, 50)] });
+  expect(getDoseBeforeTest(data, '2026-10-28').doseMcg).toBe(25);
+});

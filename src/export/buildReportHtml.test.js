@@ -66,6 +66,21 @@ describe('page one', () => {
     );
   });
 
+  test('states the other amount of an alternating dose', () => {
+    const doseLogs = listDates('2027-06-01', '2027-06-04').map((date, index) =>
+      buildDoseLog(`${date}T07:00`, { doseMcg: index % 2 === 0 ? 75 : 88 }),
+    );
+    expect(buildReportText(buildData({ doseLogs })).summary).toContain('Marked as 88 µg on 2 days');
+  });
+
+  test('does not state amounts up to the latest change as alternating', () => {
+    const data = buildData({
+      doseLogs: [buildDoseLog('2027-05-02T07:00'), buildDoseLog('2027-05-03T07:00')],
+      doseChanges: [buildDoseChange('2027-05-03', 75, 88)],
+    });
+    expect(buildReportText(data).summary).not.toContain('Marked as');
+  });
+
   test('says when there is no band and no result', () => {
     expect(buildReportText(buildData()).summary).toMatch(
       /No band set.*No lab results in this period/,

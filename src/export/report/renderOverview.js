@@ -2,6 +2,7 @@ import { GAPS_BY_MODE } from '../../constants/gaps';
 import { countDays, filterByRange } from '../../domain/dateRanges';
 import { getLatestLabResult } from '../../domain/labResults';
 import { listEntries } from '../../domain/months';
+import { getOtherMarkedAmounts } from '../../domain/otherMarkedAmounts';
 import { getObservedRange } from '../../domain/symptomDays';
 import { getTrackingStartDate } from '../../domain/trackingStart';
 import { html } from './html';
@@ -21,12 +22,20 @@ function listDoseCaptions(state) {
   ];
 }
 
-function renderDoseTile(state) {
+function listOtherAmountCaptions(state, range) {
+  const { t, formatDose } = state.formatter;
+  const { amountsMcg, dayCount } = getOtherMarkedAmounts(state, range);
+  if (dayCount === 0) return [];
+  const doses = amountsMcg.map(formatDose).join(' / ');
+  return [t('report.dose.otherAmounts', { doses, count: dayCount })];
+}
+
+function renderDoseTile(state, range) {
   const { t, formatDose } = state.formatter;
   return renderTile({
     title: t('report.dose.title'),
     figure: formatDose(state.settings.currentDoseMcg),
-    captions: listDoseCaptions(state),
+    captions: [...listDoseCaptions(state), ...listOtherAmountCaptions(state, range)],
   });
 }
 
@@ -61,7 +70,11 @@ function renderBandTile({ settings, labResults, formatter }, range) {
 }
 
 export function renderOverview(state, range) {
-  const tiles = [renderDoseTile(state), renderTimingTile(state), renderBandTile(state, range)];
+  const tiles = [
+    renderDoseTile(state, range),
+    renderTimingTile(state),
+    renderBandTile(state, range),
+  ];
   return html`<section class="tiles">${tiles}</section>`;
 }
 
