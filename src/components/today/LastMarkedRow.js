@@ -12,15 +12,19 @@ import { Text } from '../common/Text';
 const RELATIVE_DAY_KEYS = ['today', 'yesterday'];
 
 function LastMarkedText({ doseLog }) {
-  const { formatClockTime, formatDate } = useFormatter();
+  const { t, formatClockTime, formatDate } = useFormatter();
   const { date, time } = getWallClock(doseLog.takenAt, doseLog.utcOffsetMin);
   const dayKey = RELATIVE_DAY_KEYS[getDayDifference(date, useCalendarDate())] ?? 'earlier';
+  const weekday = formatDate(doseLog.date, 'weekday');
   return (
-    <Trans
-      i18nKey={`today.lastMarked.${dayKey}`}
-      values={{ date: formatDate(date), time: formatClockTime(time) }}
-      components={{ strong: <Text variant="captionStrong" color="primary" /> }}
-    />
+    <>
+      <Trans
+        i18nKey={`today.lastMarked.${dayKey}`}
+        values={{ date: formatDate(date), time: formatClockTime(time) }}
+        components={{ strong: <Text variant="captionStrong" color="primary" /> }}
+      />
+      {doseLog.date !== date && ` ${t('today.lastMarked.doseDate', { weekday })}`}
+    </>
   );
 }
 

@@ -27,7 +27,13 @@ export function MealSheet({ mealMark }) {
   };
   return (
     <FormSheet title={t('today.meal.title')} form={form} deletion={deletion}>
-      <PickerField form={form} name="time" mode="time" label={t('today.meal.finishedAt')} />
+      <PickerField
+        form={form}
+        name="time"
+        mode="time"
+        label={t('today.meal.finishedAt')}
+        isInitiallyOpen
+      />
     </FormSheet>
   );
 }
