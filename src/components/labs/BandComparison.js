@@ -25,7 +25,7 @@ export function BandComparison({ labResult, isOnHero }) {
   }
   return (
     <>
-      <BandScale value={bandPosition ? labResult.value : null} isOnHero={isOnHero} />
+      <BandScale labResult={bandPosition ? labResult : null} isOnHero={isOnHero} />
       {!bandPosition && (
         <Text variant="caption" color={isOnHero ? 'onHeroMuted' : 'textMuted'}>
           {t('labs.scale.unknownSide')}

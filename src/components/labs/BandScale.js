@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { useFormatter, useSettings } from '../../context/AppContext';
-import { BAND_END_PERCENT, BAND_START_PERCENT, getScalePercent } from '../../domain/bandScale';
+import { BAND_END_PERCENT, BAND_START_PERCENT, getMarkerPercent } from '../../domain/bandScale';
 import { useTheme } from '../../hooks/useTheme';
 import { Text } from '../common/Text';
 
@@ -16,8 +16,8 @@ function getScaleColors(theme, isOnHero) {
     : { track: theme.chip, band: theme.bandStrong, marker: theme.primary };
 }
 
-/** The user's TSH band on a track, with a marker at `value` unless that is null. */
-export function BandScale({ value, isOnHero }) {
+/** The user's TSH band on a track, with a marker at `labResult` unless that is null. */
+export function BandScale({ labResult, isOnHero }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const settings = useSettings();
@@ -32,11 +32,11 @@ export function BandScale({ value, isOnHero }) {
     <View accessible role="img" aria-label={t('labs.scale.label', { low, high })}>
       <View style={[styles.track, { backgroundColor: colors.track }]}>
         <View style={[styles.band, { backgroundColor: colors.band }]} />
-        {value !== null && (
+        {labResult && (
           <View
             style={[
               styles.marker,
-              { left: `${getScalePercent(value, settings)}%`, backgroundColor: colors.marker },
+              { left: `${getMarkerPercent(labResult, settings)}%`, backgroundColor: colors.marker },
             ]}
           />
         )}
