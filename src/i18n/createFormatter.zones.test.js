@@ -13,9 +13,9 @@ test.each([
 
 test.each([
   ['en-GB', '07:05', '07:05'],
-  ['en-US', '00:30', '12:30 AM'],
-  ['en-US', '12:00', '12:00 PM'],
-  ['en-US', '22:30', '10:30 PM'],
+  ['en-US', '00:30', '12:30\u00a0AM'],
+  ['en-US', '12:00', '12:00\u00a0PM'],
+  ['en-US', '22:30', '10:30\u00a0PM'],
 ])('formatClockTime in %s writes %s as %p', (languageTag, time, expected) => {
   expect(buildFormatter(languageTag).formatClockTime(time)).toBe(expected);
 });

@@ -54,11 +54,11 @@ function LabEntryRow({ labResult }) {
   const settings = useSettings();
   const bandPosition = labResult.test === 'TSH' && compareTshToBand(labResult, settings);
   const range = formatRange(labResult.refLow, labResult.refHigh);
-  const details = [
+  const lines = [
     bandPosition && t(`labs.band.${bandPosition}`),
     range && t('history.labRange', { range }),
+    labResult.note,
   ];
-  const lines = [details.filter(Boolean).join(' · '), labResult.note];
   return (
     <EditableRow
       {...ENTRY_APPEARANCE.labResult}

@@ -31,7 +31,14 @@ export function LockedPreview() {
         <View style={[styles.lockTile, { backgroundColor: heroOverlay }]}>
           <Icon name="lock-closed" size={26} color="onHero" />
         </View>
-        <Text role="heading" aria-level={2} variant="heading" color="onHero" isCentered>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          color="onHero"
+          maxFontSizeMultiplier={1.5}
+          isCentered
+        >
           {t('insights.locked.title')}
         </Text>
         <Text color="onHeroMuted" isCentered>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatter } from '../../context/AppContext';
 import { useTheme } from '../../hooks/useTheme';
 import { Card } from '../common/Card';
@@ -9,16 +9,24 @@ import { Text } from '../common/Text';
 import { CountdownRing } from './CountdownRing';
 import { getStatusText } from './countdownText';
 
+// Below this screen width, a column's longest title and a 12-hour time touch its border.
+const MIN_FULL_COLUMN_SCREEN_WIDTH = 390;
+
 /** One of three columns, or a full-width row when `isRow` is set. */
 export function CountdownCard({ countdown, isRow }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { name, icon, tone, sourceId } = countdown.gap;
   const { foreground } = useTheme()[tone];
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = !isRow && width / fontScale < MIN_FULL_COLUMN_SCREEN_WIDTH;
+  const [regularVariant, strongVariant] = isNarrow
+    ? ['small', 'smallStrong']
+    : ['caption', 'captionStrong'];
 
   const title = (
     <View style={styles.titleRow}>
-      <Icon name={icon} size={isRow ? 17 : 13} color={foreground} />
+      {!isNarrow && <Icon name={icon} size={isRow ? 17 : 13} color={foreground} />}
       <Text variant={isRow ? 'section' : 'captionStrong'} color={foreground} style={styles.title}>
         {t(isRow ? `gaps.name.${name}` : `gaps.shortName.${name}`)}
       </Text>
@@ -26,7 +34,11 @@ export function CountdownCard({ countdown, isRow }) {
   );
   const details = (
     <>
-      <Text variant={countdown.endsAt ? 'captionStrong' : 'caption'} color="textMuted">
+      <Text
+        variant={countdown.endsAt ? strongVariant : regularVariant}
+        color="textMuted"
+        isCentered={!isRow}
+      >
         {getStatusText(countdown, formatter)}
       </Text>
       <SourceBadge sourceId={sourceId} />

@@ -1,27 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useActions, useAppState, useFormatter, useSettings } from '../../context/AppContext';
 import { getLatestLabResult } from '../../domain/labResults';
-import { compareTshToBand, hasTshBand } from '../../domain/tshBand';
+import { hasTshBand } from '../../domain/tshBand';
 import { Card } from '../common/Card';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
-import { Measurement } from '../common/Measurement';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
-import { BandBadge } from '../labs/BandBadge';
 import { BandComparison } from '../labs/BandComparison';
+import { ResultValueRow } from '../labs/ResultValueRow';
 
 function TshCard({ labResult }) {
   const { t } = useTranslation();
-  const { formatLabValue } = useFormatter();
   const settings = useSettings();
   return (
     <Card style={styles.card}>
-      <View style={styles.valueRow}>
-        <Measurement value={formatLabValue(labResult)} unit={labResult.unit} />
-        <BandBadge bandPosition={compareTshToBand(labResult, settings)} />
-      </View>
+      <ResultValueRow labResult={labResult} />
       <BandComparison labResult={labResult} />
       {hasTshBand(settings) && (
         <Text variant="caption" color="textMuted">
@@ -69,11 +64,4 @@ export function LatestTshSection() {
 
 const styles = StyleSheet.create({
   card: { gap: 5 },
-  valueRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 6,
-  },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppState, useFormatter, useSettings } from '../../context/AppContext';
 import { useCalendarDate } from '../../hooks/useCurrentTime';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { getLoadedStreak } from '../../store/selectors';
 import { AppIcon } from '../common/AppIcon';
 import { Badge } from '../common/Badge';
@@ -15,6 +16,7 @@ export function TodayHeader({ doseDate }) {
   const { mode } = useSettings();
   const streak = useAppState((state) => getLoadedStreak(state, doseDate));
   const isAfterMidnight = useCalendarDate() !== doseDate;
+  const streakKey = useIsCompactLayout() ? 'today.shortStreak' : 'today.streak';
 
   return (
     <View style={styles.header}>
@@ -33,7 +35,7 @@ export function TodayHeader({ doseDate }) {
       </View>
       {streak >= MIN_VISIBLE_STREAK && (
         <Badge
-          label={t('today.streak', { count: streak })}
+          label={t(streakKey, { count: streak })}
           icon="leaf"
           background="surface"
           border="border"

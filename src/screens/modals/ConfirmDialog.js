@@ -30,7 +30,13 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, onCon
           style={styles.scrollView}
           contentContainerStyle={styles.content}
         >
-          <Text role="heading" variant="heading" color="primary" isCentered>
+          <Text
+            role="heading"
+            variant="heading"
+            color="primary"
+            maxFontSizeMultiplier={1.5}
+            isCentered
+          >
             {title}
           </Text>
           <Text color="textMuted" isCentered style={styles.message}>

@@ -24,7 +24,7 @@ export function WelcomeStep({ onAccept }) {
       <Text role="heading" variant="display" color="onHero" maxFontSizeMultiplier={1.3}>
         {t('common.appName')}
       </Text>
-      <Text variant="lead" color="onHeroMuted" isCentered>
+      <Text variant="lead" color="onHeroMuted" maxFontSizeMultiplier={1.5} isCentered>
         {t('onboarding.tagline')}
       </Text>
     </View>
