@@ -21,3 +21,9 @@ i18n.init({
   initAsync: false,
   interpolation: { escapeValue: false },
 });
+
+// One o'clock takes the singular article: "a la 01:15", but "a las 02:15".
+i18n.services.formatter.add(
+  'spanishArticle',
+  (time) => `${/^0?1:/.test(time) ? 'la' : 'las'} ${time}`,
+);

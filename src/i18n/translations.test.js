@@ -13,7 +13,7 @@ function flattenMessages(messages, keyPrefix = '') {
 function mapPlaceholdersByKey(language) {
   const entries = flattenMessages(TRANSLATIONS[language]).map(([key, text]) => [
     key,
-    [...new Set(text.match(/{{\w+}}|\${\w+}|<\w+>/g))].sort(),
+    [...new Set(text.match(/{{\w+(?=}}|, )|\${\w+}|<\w+>/g))].sort(),
   ]);
   return Object.fromEntries(entries);
 }
@@ -36,4 +36,12 @@ test.each(['de', 'es'])('%s has the keys and placeholders of en', (language) => 
 
 test('every literal key in the source exists in en', () => {
   expect(listLiteralKeysInSource().filter((key) => !i18n.exists(key, { count: 2 }))).toEqual([]);
+});
+
+test.each([
+  ['01:15', 'Aviso a la 01:15'],
+  ['1:15 p. m.', 'Aviso a la 1:15 p. m.'],
+  ['11:15', 'Aviso a las 11:15'],
+])('es gives the time %s its article', (time, expected) => {
+  expect(i18n.t('today.noticeAt', { lng: 'es', time })).toBe(expected);
 });
