@@ -4,7 +4,7 @@ import { getTrackingStartDate } from './trackingStart';
 
 // A change dated before tracking began shows that treatment began earlier too. Without one, an
 // earlier test may be the untreated result that led to the diagnosis.
-function isDoseKnown(data, testDate) {
+function isStartingDoseInForce(data, testDate) {
   const startDate = getTrackingStartDate(data);
   return testDate >= startDate || data.doseChanges.some(({ date }) => date <= startDate);
 }
@@ -15,9 +15,10 @@ function isDoseKnown(data, testDate) {
  *   dose began. Either is null when no entry records it.
  */
 export function getDoseBeforeTest(data, testDate) {
-  if (!isDoseKnown(data, testDate)) return { doseMcg: null, dayCount: null };
   const previousDate = addDays(testDate, -1);
   const doseChange = getDoseChangeForDate(data.doseChanges, previousDate);
+  if (!doseChange && !isStartingDoseInForce(data, testDate))
+    return { doseMcg: null, dayCount: null };
   return {
     doseMcg: getDoseForDate(data, previousDate),
     dayCount: doseChange && getDayDifference(doseChange.date, testDate),

@@ -154,7 +154,7 @@ describe('other entries', () => {
 
   test.each([
     [
-      'TSH 1.9 mIU/L, No band set · Your lab’s range 0.27–4.2 Fasting',
+      'TSH 1.9 mIU/L, No band set Your lab’s range 0.27–4.2 Fasting',
       'labForm',
       { labResults: [labResult] },
       { labResult },

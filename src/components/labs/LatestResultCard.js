@@ -8,7 +8,7 @@ import { ResultValueRow } from './ResultValueRow';
 export function LatestResultCard({ labResult }) {
   const { t } = useTranslation();
   const { formatDate, formatRange } = useFormatter();
-  const { test, unit, refLow, refHigh, date } = labResult;
+  const { test, refLow, refHigh, date } = labResult;
   const isTsh = test === 'TSH';
   const range = formatRange(refLow, refHigh);
   return (
