@@ -17,8 +17,9 @@ function isStartingDoseInForce(data, testDate) {
 export function getDoseBeforeTest(data, testDate) {
   const previousDate = addDays(testDate, -1);
   const doseChange = getDoseChangeForDate(data.doseChanges, previousDate);
-  if (!doseChange && !isStartingDoseInForce(data, testDate))
+  if (!doseChange && !isStartingDoseInForce(data, testDate)) {
     return { doseMcg: null, dayCount: null };
+  }
   return {
     doseMcg: getDoseForDate(data, previousDate),
     dayCount: doseChange && getDayDifference(doseChange.date, testDate),
