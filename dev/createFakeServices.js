@@ -36,6 +36,7 @@ export function createFakeServices({ storage = createMemoryStorage(), ...overrid
     locale: createFakeLocale('en-GB'),
     notifier: createFakeNotifier(deviceState),
     review: createFakeReview(deviceState),
+    screenReader: { moveFocus() {} },
     searchIndex: createFakeSearchIndex(deviceState),
     splashScreen: { hide: () => setState({ isSplashVisible: false }) },
     storage: addStorageFailures(storage, deviceState),

@@ -12,6 +12,7 @@ import { intents } from './intents';
 import { locale } from './locale';
 import { createNotifier } from './notifier';
 import { review } from './review';
+import { screenReader } from './screenReader';
 import { searchIndex } from './searchIndex';
 import { watch } from './watch';
 import { WebView } from './WebView';
@@ -32,6 +33,7 @@ export function createServices() {
     locale,
     notifier: createNotifier(),
     review,
+    screenReader,
     searchIndex,
     splashScreen: SplashScreen,
     storage: AsyncStorage,

@@ -10,6 +10,7 @@ import { useSlideInStyle } from '../../hooks/useSlideInStyle';
 import { useTheme } from '../../hooks/useTheme';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
+import { ModalTitle } from './ModalTitle';
 import { Text } from './Text';
 
 /**
@@ -42,9 +43,9 @@ export function Sheet({ title, subtitle, footer, isDirty = false, isFullHeight, 
       >
         <View style={styles.header}>
           <View style={styles.title}>
-            <Text role="heading" variant="heading" color="primary" maxFontSizeMultiplier={1.5}>
+            <ModalTitle variant="heading" color="primary" maxFontSizeMultiplier={1.5}>
               {title}
-            </Text>
+            </ModalTitle>
             {Boolean(subtitle) && (
               <Text variant="caption" color="textMuted">
                 {subtitle}

@@ -4,7 +4,7 @@ import { useCurrentModal } from '../../context/ModalContext';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { IconButton } from '../common/IconButton';
 import { Logo } from '../common/Logo';
-import { Text } from '../common/Text';
+import { ModalTitle } from '../common/ModalTitle';
 
 export function PaywallHero() {
   const { t } = useTranslation();
@@ -13,9 +13,9 @@ export function PaywallHero() {
   return (
     <View style={[styles.hero, isCompact && styles.compactHero]}>
       <Logo size={48} color="onHero" />
-      <Text role="heading" variant="title" color="onHero" maxFontSizeMultiplier={1.3} isCentered>
+      <ModalTitle variant="title" color="onHero" maxFontSizeMultiplier={1.3} isCentered>
         {t('paywall.title')}
-      </Text>
+      </ModalTitle>
       <IconButton
         icon="close"
         label={t('common.close')}

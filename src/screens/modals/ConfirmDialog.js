@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../../components/common/Button';
+import { ModalTitle } from '../../components/common/ModalTitle';
 import { Text } from '../../components/common/Text';
 import { RADII, SCREEN_MARGIN } from '../../constants/theme';
 import { useCurrentModal } from '../../context/ModalContext';
@@ -30,15 +31,9 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, onCon
           style={styles.scrollView}
           contentContainerStyle={styles.content}
         >
-          <Text
-            role="heading"
-            variant="heading"
-            color="primary"
-            maxFontSizeMultiplier={1.5}
-            isCentered
-          >
+          <ModalTitle variant="heading" color="primary" maxFontSizeMultiplier={1.5} isCentered>
             {title}
-          </Text>
+          </ModalTitle>
           <Text color="textMuted" isCentered style={styles.message}>
             {message}
           </Text>
