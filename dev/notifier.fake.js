@@ -38,6 +38,7 @@ export function createFakeNotifier({ getState, setState }) {
     },
     cancelAll: async () => setState({ scheduledItems: [], deliveredItems: [] }),
     getScheduledIds: async () => getState().scheduledItems.map(({ id }) => id),
+    getDueIds: async () => getState().deliveredItems.map(({ id }) => id),
     subscribeToActions(listener) {
       actionListener = listener;
       return () => {

@@ -1,25 +1,15 @@
 import { runOrLogError } from '../utils/logError';
-import { getNotificationKind } from './notificationIds';
 
 /**
- * Applies the difference between a plan and the notifier's pending items.
+ * Applies the difference between a plan and the notifier's items.
  *
  * The cache is in memory only, so the first sync of a launch reschedules every item. That is
  * deliberate: Android drops alarms on a force stop but still lists them as pending.
  */
 export function createNotificationSync(notifier) {
   const scheduledItemsById = new Map();
-  let cancelledIds = new Set();
-
-  async function cancelItem(id) {
-    await notifier.cancel(id);
-    scheduledItemsById.delete(id);
-    cancelledIds.add(id);
-  }
 
   async function scheduleItem(item) {
-    // A nudge that was delivered before its countdown restarted would say that the wait is over.
-    if (getNotificationKind(item.id) === 'waitNudge') await notifier.cancel(item.id);
     await notifier.schedule(item.id, item.fireAt, item.text);
     scheduledItemsById.set(item.id, item);
   }
@@ -32,21 +22,23 @@ export function createNotificationSync(notifier) {
   /**
    * Calls must not overlap. An item that fails is retried by the next call.
    * @param {{ id: string, fireAt: string, text: string }[]} plannedItems
-   * @param {string[]} obsoleteIds Possibly delivered items to dismiss.
+   * @param {string[]} obsoleteIds Items to dismiss if they are delivered.
    */
   async function syncNotifications(plannedItems, obsoleteIds) {
     const pendingIds = await notifier.getScheduledIds();
+    const dueIds = await notifier.getDueIds();
     const plannedIds = new Set(plannedItems.map(({ id }) => id));
-    // An id that stopped being obsolete may be delivered again, scheduled by a widget or the watch.
-    cancelledIds = new Set(obsoleteIds.filter((id) => cancelledIds.has(id)));
-    const undismissedIds = obsoleteIds.filter((id) => !cancelledIds.has(id));
+    const idsToCancel = [
+      ...pendingIds.filter((id) => !plannedIds.has(id)),
+      // A due item that is planned again is out of date, such as the nudge of a restarted wait.
+      ...dueIds.filter((id) => plannedIds.has(id) || obsoleteIds.includes(id)),
+    ];
 
     // Cancel first, so that the pending count stays within the iOS limit of 64.
-    for (const id of new Set([...pendingIds, ...undismissedIds])) {
-      if (!plannedIds.has(id)) await runOrLogError('notifier.cancel', () => cancelItem(id));
-    }
+    for (const id of idsToCancel) await runOrLogError('notifier.cancel', () => notifier.cancel(id));
     for (const item of plannedItems) {
-      if (pendingIds.includes(item.id) && isUnchanged(item)) continue;
+      const isPending = pendingIds.includes(item.id) && !idsToCancel.includes(item.id);
+      if (isPending && isUnchanged(item)) continue;
       await runOrLogError('notifier.schedule', () => scheduleItem(item));
     }
   }

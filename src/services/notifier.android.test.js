@@ -144,3 +144,18 @@ test('getScheduledIds omits an overdue inexact alarm, which a sync would cancel'
 
   expect(await createNotifier().getScheduledIds()).toEqual(['reminder:2027-01-12']);
 });
+
+test('getDueIds returns overdue and delivered items', async () => {
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
+    { identifier: 'reminder:2027-01-11', trigger: { type: 'date', value: Date.now() - 1 } },
+    { identifier: 'followUp:2027-01-11', trigger: { type: 'date', value: Date.now() + 1 } },
+  ]);
+  Notifications.getPresentedNotificationsAsync.mockResolvedValue([
+    { request: { identifier: 'reminder:2027-01-10' } },
+  ]);
+
+  expect(await createNotifier().getDueIds()).toEqual([
+    'reminder:2027-01-11',
+    'reminder:2027-01-10',
+  ]);
+});

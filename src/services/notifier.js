@@ -23,6 +23,7 @@ import { logError, runOrLogError } from '../utils/logError';
  * @property {(id: string) => Promise<void>} cancel Removes the item, pending or delivered.
  * @property {() => Promise<void>} cancelAll Removes all items, pending or delivered.
  * @property {() => Promise<string[]>} getScheduledIds Pending items that are not due yet.
+ * @property {() => Promise<string[]>} getDueIds Delivered items, and pending ones that are late.
  * @property {(listener: (action: NotificationAction) => Promise<void>) => () => void}
  *   subscribeToActions Returns the unsubscribe function. Call it once, at the entry's module
  *   scope: Android delivers actions to a killed app without mounting any component.
@@ -209,6 +210,16 @@ export function createNotifier() {
     async getScheduledIds() {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
       return requests.filter((request) => !isOverdue(request)).map(({ identifier }) => identifier);
+    },
+
+    async getDueIds() {
+      const pendingRequests = await Notifications.getAllScheduledNotificationsAsync();
+      const notifications = await Notifications.getPresentedNotificationsAsync();
+      const dueRequests = [
+        ...pendingRequests.filter(isOverdue),
+        ...notifications.map(({ request }) => request),
+      ];
+      return dueRequests.map(({ identifier }) => identifier);
     },
 
     subscribeToActions,

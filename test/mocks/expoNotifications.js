@@ -12,6 +12,7 @@ export const dismissNotificationAsync = jest.fn();
 export const getAllScheduledNotificationsAsync = jest.fn();
 export const getLastNotificationResponse = jest.fn();
 export const getPermissionsAsync = jest.fn();
+export const getPresentedNotificationsAsync = jest.fn();
 export const registerTaskAsync = jest.fn();
 export const requestPermissionsAsync = jest.fn();
 export const scheduleNotificationAsync = jest.fn();

@@ -58,8 +58,13 @@ describe('markDoseTaken with ten years of entries', () => {
     expect(Buffer.byteLength(entries.get(writtenKeys[0]))).toBeLessThanOrEqual(64_000);
   });
 
-  test('makes at most 5 schedule or cancel calls', async () => {
+  test.each([
+    ['a marked day', '2027-01-31T06:30'],
+    ['an unmarked day', '2027-02-01T06:30'],
+  ])('makes at most 5 schedule or cancel calls after %s', async (_, now) => {
     const { actions, services } = await launchTenYears();
+    setLocalTime(now);
+    await actions.enterForeground();
     const spies = ['schedule', 'cancel'].map((name) => jest.spyOn(services.notifier, name));
     await actions.markDoseTaken();
     await actions.waitUntilIdle();
