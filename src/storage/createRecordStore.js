@@ -33,9 +33,25 @@ export function createRecordStore({ storage, createId }) {
   let keyPrefix = null;
   // Records that are committed in the journal and may not be in their own keys yet.
   let journalRecords = [];
+  // The keys of the last read, until that read succeeds.
+  let unreadKeys = [];
 
   async function listDataKeys() {
     return (await storage.getAllKeys()).filter((key) => key.startsWith(DATA_KEY_PREFIX));
+  }
+
+  async function readKeys(keys) {
+    unreadKeys = keys;
+    const textsByKey = new Map(await storage.multiGet(keys));
+    unreadKeys = keys.filter((key) => !textsByKey.get(key));
+    return textsByKey;
+  }
+
+  // Until the next launch, iOS omits a key whose file it failed to read. Opening without that key
+  // would show its record as empty, and the next write would overwrite it.
+  function assertNoLostKey(dataKeys) {
+    const lostKey = unreadKeys.find((key) => !dataKeys.includes(key));
+    if (lostKey) throw new Error(`Key ${lostKey} is missing after a failed read`);
   }
 
   // After a failed setItem, iOS keeps the value in memory and stores it with the next write.
@@ -71,6 +87,7 @@ export function createRecordStore({ storage, createId }) {
   /** Reads the manifest and the journal, writes nothing, and returns the record names. */
   async function openRecords() {
     const dataKeys = await listDataKeys();
+    assertNoLostKey(dataKeys);
     const manifestText = await storage.getItem(MANIFEST_KEY);
     if (manifestText === null && dataKeys.length === 0) return [];
 
@@ -80,8 +97,11 @@ export function createRecordStore({ storage, createId }) {
       validateRecord(manifestSchema, manifest, 'manifest').generation,
     );
 
-    const journalText = await storage.getItem(keyPrefix + JOURNAL_RECORD);
-    journalRecords = parseRecord(journalSchema, journalText ?? '[]', JOURNAL_RECORD);
+    const journalKey = keyPrefix + JOURNAL_RECORD;
+    const journalText = dataKeys.includes(journalKey)
+      ? (await readKeys([journalKey])).get(journalKey)
+      : '[]';
+    journalRecords = parseRecord(journalSchema, journalText, JOURNAL_RECORD);
 
     const storedNames = dataKeys
       .filter((key) => key.startsWith(keyPrefix))
@@ -91,8 +111,9 @@ export function createRecordStore({ storage, createId }) {
 
   /** Returns the text of each of `names`, or null for a missing record. */
   async function readRecords(names) {
-    const storedTexts = new Map(await storage.multiGet(names.map((name) => keyPrefix + name)));
     const journalTexts = new Map(journalRecords);
+    const storedNames = names.filter((name) => !journalTexts.has(name));
+    const storedTexts = await readKeys(storedNames.map((name) => keyPrefix + name));
     return names.map((name) => journalTexts.get(name) ?? storedTexts.get(keyPrefix + name) ?? null);
   }
 
@@ -128,6 +149,7 @@ export function createRecordStore({ storage, createId }) {
     await writeManifest(generation);
     keyPrefix = getGenerationPrefix(generation);
     journalRecords = [];
+    unreadKeys = [];
     await runOrLogError('removeStaleRecords', removeStaleRecords);
   }
 

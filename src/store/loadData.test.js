@@ -75,3 +75,10 @@ test('shareRawData shares a damaged record unchanged', async () => {
   const rawData = JSON.parse(services.files.sharedFiles[0].text);
   expect(rawData[findKey(services.storage, 'profile')]).toBe('{"settings":');
 });
+
+test('a retry stays in recovery when the storage dropped the key that it failed to read', async () => {
+  const { actions, services } = await launchStore({ data: buildScenario('six-months') });
+  services.storage.entries.delete(findKey(services.storage, 'month:2026-11'));
+  await actions.loadOlderMonths();
+  await expect(actions.retryLaunch()).rejects.toThrow('recoveryReason readFailed');
+});

@@ -25,7 +25,9 @@ test('a retry that succeeds opens Today', async () => {
 test('a retry that fails says so', async () => {
   await renderApp(READ_FAILURE);
   await pressButton('Try again');
-  expect(screen.getByRole('alert')).toHaveTextContent('Your log still can’t be opened.');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'Your log still can’t be opened. Close Levowing completely and open it again.',
+  );
 });
 
 test('the error boundary returns to Today after a screen throws', async () => {
