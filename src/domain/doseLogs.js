@@ -1,4 +1,6 @@
 import { sortByFields } from '../utils/sortByFields';
+import { assertNotFuture } from './assertNotFuture';
+import { resolveEditedTime } from './doseDate';
 import { getMonth, recordEdit, updateMonth } from './months';
 
 function listOtherDoseLogs(months, doseDate) {
@@ -37,4 +39,20 @@ export function replaceDoseLog(months, doseLog, now) {
 export function removeDoseLog(months, doseDate, now) {
   const doseLogs = listOtherDoseLogs(months, doseDate);
   return recordDoseEdit(updateMonth(months, doseDate, { doseLogs }), doseDate, now);
+}
+
+/** Sets the time of the log on `date`, and its amount if `doseMcg` is given. */
+export function editDoseLog({ months, settings }, { date, time, doseMcg }, now) {
+  const doseLog = getDoseLog(months, date);
+  const entry = { date, at: doseLog.takenAt, utcOffsetMin: doseLog.utcOffsetMin };
+  const { at: takenAt, utcOffsetMin } = resolveEditedTime(entry, time, settings.mode);
+  assertNotFuture(takenAt, now);
+  const changes = { takenAt, utcOffsetMin, doseMcg: doseMcg ?? doseLog.doseMcg };
+  return replaceDoseLog(months, { ...doseLog, ...changes }, now);
+}
+
+/** Counts the log of `fromDate` for `toDate`, keeping its `takenAt`. */
+export function moveDoseLog(months, { fromDate, toDate }, now) {
+  const movedLog = { ...getDoseLog(months, fromDate), date: toDate };
+  return replaceDoseLog(removeDoseLog(months, fromDate, now), movedLog, now);
 }

@@ -1,8 +1,14 @@
 import { assertNotFuture } from '../../domain/assertNotFuture';
 import { addDays, getUtcOffsetMin } from '../../domain/dates';
 import { getDoseForDate } from '../../domain/doseChanges';
-import { getDoseDate, getInstantOnDoseDate, resolveEditedTime } from '../../domain/doseDate';
-import { addDoseLog, getDoseLog, removeDoseLog, replaceDoseLog } from '../../domain/doseLogs';
+import { getDoseDate, getInstantOnDoseDate } from '../../domain/doseDate';
+import {
+  addDoseLog,
+  editDoseLog,
+  getDoseLog,
+  moveDoseLog,
+  removeDoseLog,
+} from '../../domain/doseLogs';
 import { isActionHandled, recordHandledAction } from '../../domain/handledActions';
 import { getLateDoseTargetDate } from '../../domain/lateDose';
 import { getCurrentInstant } from '../../utils/clock';
@@ -50,20 +56,25 @@ export async function markDoseTaken(context, { source = 'app', actionId } = {}) 
 /** Backdates a dose on `date`, or edits the existing one. An omitted `doseMcg` is left as it is. */
 export function saveDose(context, { date, time, doseMcg }) {
   return updateMonths(context, [date], (state) => {
-    const { months, settings } = state;
     const now = getCurrentInstant();
-    const doseLog = getDoseLog(months, date);
-    if (!doseLog) {
-      const takenAt = getInstantOnDoseDate(date, time, settings.mode);
-      assertNotFuture(takenAt, now);
-      const fields = { date, takenAt, source: 'app', doseMcg };
-      return addDoseLog(months, createDoseLog(context, state, fields));
-    }
-    const entry = { date, at: doseLog.takenAt, utcOffsetMin: doseLog.utcOffsetMin };
-    const { at: takenAt, utcOffsetMin } = resolveEditedTime(entry, time, settings.mode);
+    if (getDoseLog(state.months, date)) return editDoseLog(state, { date, time, doseMcg }, now);
+
+    const takenAt = getInstantOnDoseDate(date, time, state.settings.mode);
     assertNotFuture(takenAt, now);
-    const changes = { takenAt, utcOffsetMin, doseMcg: doseMcg ?? doseLog.doseMcg };
-    return replaceDoseLog(months, { ...doseLog, ...changes }, now);
+    const fields = { date, takenAt, source: 'app', doseMcg };
+    return addDoseLog(state.months, createDoseLog(context, state, fields));
+  });
+}
+
+/** "Change time" on Today. A bedtime mark that is changed to last night's time moves to that date. */
+export function changeDoseTime(context, { date, time }) {
+  return updateMonths(context, [date, addDays(date, -1)], (state) => {
+    const now = getCurrentInstant();
+    const previousDate = getPreviousNightDate(state, { date, time }, now);
+    if (!previousDate) return editDoseLog(state, { date, time }, now);
+
+    const months = moveDoseLog(state.months, { fromDate: date, toDate: previousDate }, now);
+    return editDoseLog({ ...state, months }, { date: previousDate, time }, now);
   });
 }
 
@@ -76,10 +87,8 @@ export function deleteDose(context, doseDate) {
 /** Accepts the late-tablet offer: the mark on `doseDate` counts for the previous date instead. */
 export function moveDoseToPreviousDate(context, doseDate) {
   return updateMonths(context, [doseDate, addDays(doseDate, -1)], (state) => {
-    const targetDate = getLateDoseTargetDate(state, doseDate);
-    if (!targetDate) return state.months;
-    const now = getCurrentInstant();
-    const movedLog = { ...getDoseLog(state.months, doseDate), date: targetDate };
-    return replaceDoseLog(removeDoseLog(state.months, doseDate, now), movedLog, now);
+    const toDate = getLateDoseTargetDate(state, doseDate);
+    if (!toDate) return state.months;
+    return moveDoseLog(state.months, { fromDate: doseDate, toDate }, getCurrentInstant());
   });
 }
