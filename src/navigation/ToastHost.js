@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { Card } from '../components/common/Card';
@@ -16,8 +17,9 @@ const TOAST_TYPES = {
 
 function ToastCard({ type, message }) {
   const { icon, color } = TOAST_TYPES[type];
+  const theme = useTheme();
   return (
-    <Card style={[styles.card, { boxShadow: useTheme().floatingShadow }]}>
+    <Card style={[styles.card, { borderColor: theme[color], boxShadow: theme.floatingShadow }]}>
       <Icon name={icon} size={22} color={color} />
       <Text role="alert" variant="bodyStrong" style={styles.message}>
         {message}
@@ -31,6 +33,7 @@ function renderToast({ type, text1 }) {
 }
 
 const TOAST_CONFIG = { success: renderToast, error: renderToast };
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 /**
  * Shows the store's toast. A native Modal covers the root host, so exactly one host is mounted:
@@ -38,6 +41,7 @@ const TOAST_CONFIG = { success: renderToast, error: renderToast };
  */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
   const { clearToast } = useActions();
   const toast = useAppState((state) => state.toast);
 
@@ -49,7 +53,9 @@ export function ToastHost() {
     AccessibilityInfo.announceForAccessibility(message);
   }, [clearToast, toast]);
 
-  return toast && <Toast config={TOAST_CONFIG} topOffset={top + 12} />;
+  return (
+    toast && <Toast config={TOAST_CONFIG} animationConfig={animationConfig} topOffset={top + 12} />
+  );
 }
 
 const styles = StyleSheet.create({

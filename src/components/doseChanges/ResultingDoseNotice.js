@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatter, useSettings } from '../../context/AppContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 
@@ -9,17 +10,15 @@ export function ResultingDoseNotice({ resultingDoseMcg }) {
   const { t } = useTranslation();
   const { formatDose } = useFormatter();
   const { currentDoseMcg } = useSettings();
-
-  function getMessage() {
-    const dose = formatDose(resultingDoseMcg ?? currentDoseMcg);
-    if (resultingDoseMcg === null) return t('doseChanges.result.pending', { dose });
-    return t('doseChanges.result.known', { dose });
-  }
+  const dose = formatDose(resultingDoseMcg ?? currentDoseMcg);
+  const isKnown = resultingDoseMcg !== null;
+  const message = t(isKnown ? 'doseChanges.result.known' : 'doseChanges.result.pending', { dose });
+  useAnnouncement(isKnown ? message : null);
 
   return (
-    <Card tone="neutral" aria-live="polite" style={styles.card}>
+    <Card tone="neutral" style={styles.card}>
       <Text variant="bodyStrong" color="primary">
-        {getMessage()}
+        {message}
       </Text>
       <Text variant="caption" color="textMuted">
         {t('doseChanges.result.logsUnchanged')}

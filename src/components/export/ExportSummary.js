@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useFormatter } from '../../context/AppContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 
 function SummaryCard({ tone = 'neutral', ...rowProps }) {
+  useAnnouncement(rowProps.title);
   return (
-    <Card tone={tone} aria-live="polite" style={styles.card}>
+    <Card tone={tone} style={styles.card}>
       <ListRow tone={tone} style={styles.row} {...rowProps} />
     </Card>
   );

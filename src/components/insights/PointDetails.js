@@ -3,6 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useAppState, useFormatter } from '../../context/AppContext';
 import { getDoseBeforeTest } from '../../domain/doseBeforeTest';
 import { compareTshToBand } from '../../domain/tshBand';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
@@ -17,13 +18,15 @@ export function PointDetails({ points, index, tshBand, onSelect }) {
   const { doseMcg, dayCount } = useAppState(
     useShallow((state) => getDoseBeforeTest(state, labResult.date)),
   );
+  const dateText = formatDate(labResult.date, 'longWithYear');
+  useAnnouncement(`${dateText}, ${formatLabValue(labResult)} ${labResult.unit}`);
 
   return (
     <View style={[styles.panel, { borderColor: border }]}>
       <CardHeader>
-        <View accessible aria-live="polite" style={styles.result}>
+        <View accessible style={styles.result}>
           <Text variant="caption" color="textMuted">
-            {formatDate(labResult.date, 'longWithYear')}
+            {dateText}
           </Text>
           <Text variant="heading" color="primary">
             {formatLabValue(labResult)} <Text color="textMuted">{labResult.unit}</Text>

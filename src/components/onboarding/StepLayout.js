@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { useServices } from '../../context/AppContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { HeroLayout } from '../common/HeroLayout';
 import { IconButton } from '../common/IconButton';
@@ -15,6 +16,7 @@ export function StepLayout({ stepNumber, title, onBack, footer, children }) {
   const { t } = useTranslation();
   const { onHero, heroOverlay } = useTheme();
   const { backHandler } = useServices();
+  useAnnouncement(title);
 
   useEffect(() => {
     const subscription = backHandler.addEventListener('hardwareBackPress', () => {

@@ -16,7 +16,7 @@ export function LogSymptomSheet() {
     <Sheet
       title={t('today.symptoms')}
       subtitle={formatDateTitle(date, 'full')}
-      footer={<Button label={t('shortcuts.done')} onPress={close} />}
+      footer={<Button label={t('common.done')} onPress={close} />}
     >
       <SymptomChips date={date} />
     </Sheet>

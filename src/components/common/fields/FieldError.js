@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useRevealView } from '../FormScrollView';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -7,11 +8,10 @@ import { Text } from '../Text';
 export function FieldError({ message }) {
   const viewRef = useRef(null);
   const revealView = useRevealView();
+  useAnnouncement(message);
 
   useEffect(() => {
-    if (!message) return;
-    AccessibilityInfo.announceForAccessibility(message);
-    revealView(viewRef);
+    if (message) revealView(viewRef);
   }, [message, revealView]);
 
   if (!message) return null;

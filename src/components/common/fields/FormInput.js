@@ -40,7 +40,7 @@ export function FormInput({ field, label, unit, isNumeric, style, inputStyle, ..
         inputMode={isNumeric ? 'decimal' : 'text'}
         enterKeyHint={isNumeric ? 'done' : undefined}
         // The iOS decimal pad has no return key, and the bar that replaces it defaults to English.
-        inputAccessoryViewButtonLabel={isNumeric ? t('shortcuts.done') : undefined}
+        inputAccessoryViewButtonLabel={isNumeric ? t('common.done') : undefined}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={theme.textMuted}
         cursorColor={theme.primary}
