@@ -10,7 +10,7 @@ import {
   removeDoseLog,
 } from '../../domain/doseLogs';
 import { isActionHandled, recordHandledAction } from '../../domain/handledActions';
-import { getLateDoseTargetDate } from '../../domain/lateDose';
+import { getLateDoseTargetDate, getPreviousNightDate } from '../../domain/lateDose';
 import { getCurrentInstant } from '../../utils/clock';
 import { refreshTimeZone } from '../../utils/refreshTimeZone';
 import { updateMonths } from '../updateData';
