@@ -1,6 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen } from '@testing-library/react-native';
-
 import { DateTimePicker } from './DateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({

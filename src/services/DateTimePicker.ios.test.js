@@ -1,6 +1,5 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { render } from '@testing-library/react-native';
-
 import { DateTimePicker } from './DateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));

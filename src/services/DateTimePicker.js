@@ -4,7 +4,6 @@ import NativeDateTimePicker, {
 import dayjs from 'dayjs';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-
 import { logError, runOrLogError } from '../utils/logError';
 
 // Android stacks dialogs in the order of opening, and a Modal that mounts together with the picker

@@ -1,6 +1,5 @@
 import { render } from '@testing-library/react-native';
 import { WebView as NativeWebView } from 'react-native-webview';
-
 import { WebView } from './WebView';
 
 jest.mock('react-native-webview', () => ({ WebView: jest.fn(() => null) }));

@@ -2,7 +2,6 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-
 import { files } from './files';
 
 // jest-expo backs expo-file-system with the library's own in-memory file system.

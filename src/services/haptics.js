@@ -1,5 +1,4 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-
 import { runOrLogError } from '../utils/logError';
 
 /**

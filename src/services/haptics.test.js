@@ -1,5 +1,4 @@
 import { impactAsync } from 'expo-haptics';
-
 import { haptics } from './haptics';
 
 jest.mock('expo-haptics', () => ({

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as HealthConnect from 'react-native-health-connect';
-
 import { createHealthSample, findLatestSleep, getQueryStartInstant } from '../domain/healthSamples';
 import { getCurrentInstant } from '../utils/clock';
 

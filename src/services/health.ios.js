@@ -8,7 +8,6 @@ import {
   requestAuthorization,
 } from '@kingstinct/react-native-healthkit';
 import { Linking } from 'react-native';
-
 import { createHealthSample, findLatestSleep, getQueryStartInstant } from '../domain/healthSamples';
 import { getCurrentInstant } from '../utils/clock';
 

@@ -1,5 +1,4 @@
 import { getCalendars, getLocales } from 'expo-localization';
-
 import { locale } from './locale';
 
 jest.mock('expo-localization', () => ({

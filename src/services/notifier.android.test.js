@@ -1,7 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
-
 import { createNotifier } from './notifier';
 
 jest.mock('expo-notifications', () => require('../../test/mocks/expoNotifications'));

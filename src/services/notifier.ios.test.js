@@ -1,5 +1,4 @@
 import * as Notifications from 'expo-notifications';
-
 import { createNotifier } from './notifier';
 
 jest.mock('expo-notifications', () => require('../../test/mocks/expoNotifications'));

@@ -1,7 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
-
 import { i18n } from '../i18n';
 import { getNotificationKind } from '../notifications/notificationIds';
 import { logError, runOrLogError } from '../utils/logError';

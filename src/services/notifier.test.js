@@ -1,6 +1,5 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-
 import { i18n } from '../i18n';
 import { createNotifier } from './notifier';
 

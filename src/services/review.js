@@ -1,6 +1,5 @@
 import * as StoreReview from 'expo-store-review';
 import { Linking } from 'react-native';
-
 import { logError } from '../utils/logError';
 
 /**

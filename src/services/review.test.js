@@ -1,6 +1,5 @@
 import * as StoreReview from 'expo-store-review';
 import { Linking } from 'react-native';
-
 import { review } from './review';
 
 jest.mock('expo-store-review');
