@@ -1,7 +1,5 @@
 import dayjs from 'dayjs';
-import { addDays } from './dates';
-
-export const DAYS_PER_WEEK = 7;
+import { addDays, DAYS_PER_WEEK } from './dates';
 
 export function addMonths(monthKey, monthCount) {
   return dayjs(monthKey).add(monthCount, 'month').format('YYYY-MM');

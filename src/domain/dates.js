@@ -1,6 +1,9 @@
 // A date is `YYYY-MM-DD`, a time is `HH:mm`, and an instant is a UTC ISO string.
 import dayjs from 'dayjs';
 
+export const DAYS_PER_WEEK = 7;
+export const MINUTES_PER_DAY = 1440;
+
 const MS_PER_MINUTE = 60_000;
 const MS_PER_DAY = 86_400_000;
 
@@ -10,6 +13,11 @@ export function getCalendarDate(instant) {
 
 export function getMonthKey(date) {
   return date.slice(0, 7);
+}
+
+/** Whether `text` is a valid `YYYY-MM`. */
+export function isMonthKey(text) {
+  return /^\d{4}-(0[1-9]|1[0-2])$/.test(text);
 }
 
 export function getDayOfMonth(date) {

@@ -1,5 +1,5 @@
 import { sortByFields } from '../utils/sortByFields';
-import { addMinutes, getCalendarDate, getMinuteDifference } from './dates';
+import { addMinutes, getCalendarDate, getMinuteDifference, MINUTES_PER_DAY } from './dates';
 
 /**
  * @typedef {object} HealthSample
@@ -18,7 +18,6 @@ import { addMinutes, getCalendarDate, getMinuteDifference } from './dates';
  * @property {() => Promise<void>} openSettings Opens the system app that manages the access.
  */
 
-const MINUTES_PER_DAY = 1440;
 const KG_PER_LB = 0.45359237;
 // A longer time awake starts a new sleep session.
 const MAX_AWAKE_MIN = 180;

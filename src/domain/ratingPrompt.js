@@ -1,9 +1,9 @@
-import { getMinuteDifference } from './dates';
+import { getMinuteDifference, MINUTES_PER_DAY } from './dates';
 import { getDoseDate } from './doseDate';
 import { getStreak } from './streak';
 
 const MIN_STREAK = 7;
-const PROMPT_INTERVAL_MIN = 120 * 24 * 60;
+const PROMPT_INTERVAL_MIN = 120 * MINUTES_PER_DAY;
 
 export function isRatingPromptDue({ months, settings }, now) {
   const { lastRatePromptAt, mode } = settings;

@@ -1,6 +1,6 @@
 import { SYMPTOM_CODES } from '../constants/symptoms';
 import { clampRangeStart, countDays, getRangeEndingOn } from './dateRanges';
-import { addDays } from './dates';
+import { addDays, DAYS_PER_WEEK } from './dates';
 import { listEntries } from './months';
 import { getTrackingStartDate } from './trackingStart';
 
@@ -11,7 +11,6 @@ import { getTrackingStartDate } from './trackingStart';
  */
 
 export const FREQUENCY_DAY_COUNT = 30;
-export const DAYS_PER_WEEK = 7;
 
 /** The part of `range` since tracking began. */
 export function getObservedRange(data, range) {

@@ -1,4 +1,4 @@
-import { isMonthKey } from '../domain/isMonthKey';
+import { isMonthKey } from '../domain/dates';
 
 /**
  * Describes a DataFormatError's `path`: "March 2026 › Doses › Entry 4 › doseMcg". Field names stay

@@ -4,12 +4,12 @@ import NativeDateTimePicker, {
 import dayjs from 'dayjs';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { MINUTES_PER_DAY } from '../domain/dates';
 import { logError, runOrLogError } from '../utils/logError';
 
 // Android stacks dialogs in the order of opening, and a Modal that mounts together with the picker
 // opens on the next frame. Without this delay it could cover the picker.
 const DIALOG_DELAY_MS = 100;
-const MINUTES_PER_DAY = 24 * 60;
 const ICU_WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 const VALUE_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 

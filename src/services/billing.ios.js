@@ -1,6 +1,7 @@
 import { requireNativeModule } from 'expo';
 import { PLAN_IDS } from '../constants/plans';
 import { BillingError } from '../domain/BillingError';
+import { DAYS_PER_WEEK } from '../domain/dates';
 import { buildEntitlement } from '../domain/entitlement';
 import { getCurrentInstant } from '../utils/clock';
 
@@ -28,8 +29,6 @@ import { getCurrentInstant } from '../utils/clock';
  * @property {(listener: () => void) => () => void} subscribeToChanges Reports a transaction made
  *   outside `purchase`, such as a renewal, an approval or a refund.
  */
-
-const DAYS_PER_WEEK = 7;
 
 const PRODUCT_IDS = {
   yearly: 'app.levowing.pro.yearly',

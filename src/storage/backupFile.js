@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { isMonthKey } from '../domain/isMonthKey';
+import { isMonthKey } from '../domain/dates';
 import { DataFormatError } from './DataFormatError';
 import { instantSchema } from './fieldSchemas';
 import { createMonthSchema } from './monthSchema';

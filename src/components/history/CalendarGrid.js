@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { MIN_TARGET_SIZE } from '../../constants/theme';
 import { useFormatter } from '../../context/AppContext';
-import { DAYS_PER_WEEK, listCalendarWeeks } from '../../domain/calendar';
+import { listCalendarWeeks } from '../../domain/calendar';
+import { DAYS_PER_WEEK } from '../../domain/dates';
 import { LoadingState } from '../common/LoadingState';
 import { Text } from '../common/Text';
 import { CALENDAR_MAX_FONT_SCALE, CalendarDay } from './CalendarDay';

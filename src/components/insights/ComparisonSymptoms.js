@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { buildSymptomRows, DAYS_PER_WEEK, getDaysPerWeek } from '../../domain/symptomDays';
+import { DAYS_PER_WEEK } from '../../domain/dates';
+import { buildSymptomRows, getDaysPerWeek } from '../../domain/symptomDays';
 import { Text } from '../common/Text';
 import { CardHeader } from './CardHeader';
 import { LegendItem } from './LegendItem';

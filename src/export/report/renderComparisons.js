@@ -1,12 +1,8 @@
 import { getSource } from '../../content/getSource';
 import { countDays, filterByRange } from '../../domain/dateRanges';
+import { DAYS_PER_WEEK } from '../../domain/dates';
 import { buildDoseComparison } from '../../domain/doseComparison';
-import {
-  buildSymptomRows,
-  DAYS_PER_WEEK,
-  getDaysPerWeek,
-  summarizeSymptoms,
-} from '../../domain/symptomDays';
+import { buildSymptomRows, getDaysPerWeek, summarizeSymptoms } from '../../domain/symptomDays';
 import {
   describeCoverage,
   describeEarlierChanges,
