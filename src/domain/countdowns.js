@@ -1,7 +1,7 @@
 import { GAPS, GAPS_BY_MODE } from '../constants/gaps';
 import { addMinutes, getMinuteDifference } from './dates';
 import { getDoseDate } from './doseDate';
-import { getDoseLog } from './doseLogs';
+import { getCurrentOrLatestDoseLog } from './doseLogs';
 import { findLatestEntry } from './months';
 
 /**
@@ -33,7 +33,7 @@ export function getCountdown({ start, gapMin, mode }, now) {
 /** The breakfast, coffee and mineral countdowns, each with its `gap`. */
 export function getDoseCountdowns({ months, settings }, now) {
   const { mode } = settings;
-  const doseLog = getDoseLog(months, getDoseDate(now, mode)) ?? findLatestEntry(months, 'doseLogs');
+  const doseLog = getCurrentOrLatestDoseLog(months, getDoseDate(now, mode));
   const start = doseLog && { date: doseLog.date, at: doseLog.takenAt };
   return GAPS_BY_MODE.morning.map((gap) => ({
     gap,

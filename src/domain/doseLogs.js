@@ -1,7 +1,7 @@
 import { sortByFields } from '../utils/sortByFields';
 import { assertNotFuture } from './assertNotFuture';
 import { resolveEditedTime } from './doseDate';
-import { getMonth, recordEdit, updateMonth } from './months';
+import { findLatestEntry, getMonth, recordEdit, updateMonth } from './months';
 
 function listOtherDoseLogs(months, doseDate) {
   return getMonth(months, doseDate).doseLogs.filter(({ date }) => date !== doseDate);
@@ -18,6 +18,11 @@ function recordDoseEdit(months, doseDate, editedAt) {
 
 export function getDoseLog(months, doseDate) {
   return getMonth(months, doseDate).doseLogs.find(({ date }) => date === doseDate) ?? null;
+}
+
+/** After westward travel the latest log can be dated after `doseDate`, which takes precedence. */
+export function getCurrentOrLatestDoseLog(months, doseDate) {
+  return getDoseLog(months, doseDate) ?? findLatestEntry(months, 'doseLogs');
 }
 
 export function getDoseEditedAt(months, doseDate) {

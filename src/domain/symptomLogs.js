@@ -21,10 +21,13 @@ export function getSymptomLog(months, symptomDay) {
   return symptomLogs.find((symptomLog) => isSameSymptomDay(symptomLog, symptomDay)) ?? null;
 }
 
-/** The codes logged on `date`, in chip order. */
+/** The codes of `symptomLogs`, in the order of SYMPTOM_CODES. */
+export function listSortedCodes(symptomLogs) {
+  return SYMPTOM_CODES.filter((code) => symptomLogs.some(({ symptom }) => symptom === code));
+}
+
 export function getSymptomCodes(months, date) {
-  const dayLogs = getMonth(months, date).symptomLogs.filter((log) => log.date === date);
-  return SYMPTOM_CODES.filter((code) => dayLogs.some(({ symptom }) => symptom === code));
+  return listSortedCodes(getMonth(months, date).symptomLogs.filter((log) => log.date === date));
 }
 
 export function getSymptomEditedAt(months, symptomDay) {

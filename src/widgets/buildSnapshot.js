@@ -2,7 +2,7 @@ import { SYMPTOM_CODES } from '../constants/symptoms';
 import { getPrimaryCountdown } from '../domain/countdowns';
 import { addDays, getCalendarDate } from '../domain/dates';
 import { getDayStartHour, getDoseDate } from '../domain/doseDate';
-import { getDoseEditedAt, getDoseLog } from '../domain/doseLogs';
+import { getCurrentOrLatestDoseLog, getDoseEditedAt } from '../domain/doseLogs';
 import { listLabResults } from '../domain/labResults';
 import { findLatestEntry } from '../domain/months';
 import { getSymptomEditedAt, getSymptomLog } from '../domain/symptomLogs';
@@ -11,8 +11,7 @@ import { compareTshToBand } from '../domain/tshBand';
 const SPARKLINE_VALUE_COUNT = 6;
 
 function buildLatestDose({ months, settings, formatter }, now) {
-  const doseLog =
-    getDoseLog(months, getDoseDate(now, settings.mode)) ?? findLatestEntry(months, 'doseLogs');
+  const doseLog = getCurrentOrLatestDoseLog(months, getDoseDate(now, settings.mode));
   if (!doseLog) return null;
   return {
     date: doseLog.date,

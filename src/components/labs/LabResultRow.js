@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useActions, useFormatter, useSettings } from '../../context/AppContext';
 import { compareTshToBand, hasTshBand } from '../../domain/tshBand';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { formatLabResult } from '../../i18n/entryText';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -14,7 +15,8 @@ const MIN_TEXT_WIDTH = 110;
 /** Opens the result's form. Under a date heading it names the test; otherwise it gives the date. */
 export function LabResultRow({ labResult, isGroupedByDate }) {
   const { t } = useTranslation();
-  const { formatDate, formatLabValue, formatRange } = useFormatter();
+  const formatter = useFormatter();
+  const { formatDate, formatLabValue, formatRange } = formatter;
   const { openModal } = useActions();
   const { fontScale } = useWindowDimensions();
   const isCompact = useIsCompactLayout();
@@ -30,7 +32,7 @@ export function LabResultRow({ labResult, isGroupedByDate }) {
   const rangeText = range && t('labs.labRange', { range });
   const details = [!isGroupedByDate && dateText, rangeText].filter(Boolean).join(' · ');
   const bandText = bandPosition && t(`labs.band.${bandPosition}`);
-  const labelParts = [`${name} ${valueText} ${unit}`, dateText, rangeText, bandText, note];
+  const labelParts = [formatLabResult(labResult, formatter), dateText, rangeText, bandText, note];
 
   return (
     <Touchable

@@ -12,6 +12,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useTheme } from '../../hooks/useTheme';
+import { formatMealMark } from '../../i18n/entryText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Section } from '../common/Section';
@@ -55,11 +56,7 @@ export function MealCountdown() {
           </Text>
           <View style={styles.mealTime}>
             <Text variant="caption" color="textMuted" style={styles.caption}>
-              {hasMeal
-                ? t('today.meal.ateAt', {
-                    time: formatter.formatTime(mealMark.at, mealMark.utcOffsetMin),
-                  })
-                : t('today.meal.hint')}
+              {hasMeal ? formatMealMark(mealMark, formatter) : t('today.meal.hint')}
             </Text>
             {hasMeal && (
               <TextLink

@@ -1,4 +1,4 @@
-import { SYMPTOM_CODES } from '../../constants/symptoms';
+import { listSortedCodes } from '../../domain/symptomLogs';
 import { formatLabResult } from '../../i18n/entryText';
 import { formatChangeTitle } from '../../i18n/insightsText';
 import { html } from './html';
@@ -21,9 +21,7 @@ function renderEntries(
   namesBySymptom,
 ) {
   const { t, formatTime } = formatter;
-  const symptomNames = SYMPTOM_CODES.filter((code) =>
-    symptomLogs.some(({ symptom }) => symptom === code),
-  ).map((code) => namesBySymptom[code]);
+  const symptomNames = listSortedCodes(symptomLogs).map((code) => namesBySymptom[code]);
   const mealTexts = mealMarks.map(({ at, utcOffsetMin }) =>
     t('report.log.meal', { time: formatTime(at, utcOffsetMin) }),
   );
