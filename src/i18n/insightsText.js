@@ -2,13 +2,13 @@
 import { countDays } from '../domain/dateRanges';
 
 /** @param {string} dateStyle A key of datePatterns.js. */
-export function formatDateSpan({ formatDate }, { startDate, endDate }, dateStyle) {
+export function formatDateSpan({ startDate, endDate }, dateStyle, { formatDate }) {
   const dates = startDate === endDate ? [startDate] : [startDate, endDate];
   return dates.map((date) => formatDate(date, dateStyle)).join(' – ');
 }
 
 /** "75 → 88 µg" */
-export function formatChangeTitle({ formatNumber, formatDose }, { fromMcg, toMcg }) {
+export function formatChangeTitle({ fromMcg, toMcg }, { formatNumber, formatDose }) {
   return `${formatNumber(fromMcg)} → ${formatDose(toMcg)}`;
 }
 
@@ -16,7 +16,7 @@ export function formatChangeTitle({ formatNumber, formatDose }, { fromMcg, toMcg
  * The text of one window of `buildDoseComparison`. `nearest` is null without a result.
  * @param {'before' | 'after'} side
  */
-export function describeWindow(formatter, comparison, side, dateStyle) {
+export function describeWindow(comparison, side, dateStyle, formatter) {
   const { t, formatDate, formatLabValue } = formatter;
   const { range, nearestResult, otherResults, nextResult } = comparison[side];
   const describeResult = (labResult) => ({
@@ -43,14 +43,14 @@ export function describeWindow(formatter, comparison, side, dateStyle) {
 }
 
 /** Null when the before window holds no earlier change. */
-export function describeEarlierChanges({ t, formatDate }, { before }, dateStyle) {
+export function describeEarlierChanges({ before }, dateStyle, { t, formatDate }) {
   const dates = before.earlierChanges.map(({ date }) => formatDate(date, dateStyle));
   if (dates.length === 0) return null;
   return t('insights.comparison.earlierChanges', { count: dates.length, dates: dates.join(', ') });
 }
 
 /** How many days of `range` were observed; null when all of them were. */
-export function describeCoverage({ t }, range, { observedDayCount }) {
+export function describeCoverage(range, { observedDayCount }, { t }) {
   if (observedDayCount === 0) return t('insights.comparison.noDays');
   if (observedDayCount === countDays(range)) return null;
   return t('insights.symptoms.trackedDays', { count: observedDayCount });

@@ -22,13 +22,13 @@ export function ComparisonCard({ doseChange, today }) {
   );
   const beforeSummary = useSymptomSummary(comparison.before.range);
   const afterSummary = useSymptomSummary(comparison.after.range);
-  const earlierChangesText = describeEarlierChanges(formatter, comparison, 'short');
+  const earlierChangesText = describeEarlierChanges(comparison, 'short', formatter);
 
   return (
     <Card style={styles.card}>
       <CardHeader>
         <Text role="heading" aria-level={3} variant="button">
-          {formatChangeTitle(formatter, doseChange)}
+          {formatChangeTitle(doseChange, formatter)}
         </Text>
         <Text variant="caption" color="textMuted">
           {formatter.formatDate(doseChange.date, 'shortWithYear')}

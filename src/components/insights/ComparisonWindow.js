@@ -7,8 +7,8 @@ import { Text } from '../common/Text';
 export function ComparisonWindow({ comparison, side, summary }) {
   const formatter = useFormatter();
   const { t } = formatter;
-  const { title, nearest, details } = describeWindow(formatter, comparison, side, 'short');
-  const coverage = summary && describeCoverage(formatter, comparison[side].range, summary);
+  const { title, nearest, details } = describeWindow(comparison, side, 'short', formatter);
+  const coverage = summary && describeCoverage(comparison[side].range, summary, formatter);
   return (
     <>
       <Text variant="caption" color="textMuted">

@@ -22,11 +22,11 @@ function FrequencyPeriod({ label, color, range, summary }) {
   const coverage =
     summary.observedDayCount === 0
       ? formatter.t('insights.frequency.notTracking')
-      : describeCoverage(formatter, range, summary);
+      : describeCoverage(range, summary, formatter);
   return (
     <>
       <LegendItem color={color} label={label} />
-      <Text variant="captionStrong">{formatDateSpan(formatter, range, 'short')}</Text>
+      <Text variant="captionStrong">{formatDateSpan(range, 'short', formatter)}</Text>
       {coverage && (
         <Text variant="smallStrong" color="textMuted">
           {coverage}

@@ -10,7 +10,7 @@ import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { ExampleChartCard } from './ExampleChartCard';
 
-function describeEntries(t, resultCount, changeCount) {
+function describeEntries(resultCount, changeCount, t) {
   if (resultCount === 0) return t('insights.locked.noResults');
   const results = t('insights.locked.results', { count: resultCount });
   if (changeCount === 0) return t('insights.locked.withResults', { results });
@@ -42,7 +42,7 @@ export function LockedPreview() {
           {t('insights.locked.title')}
         </Text>
         <Text color="onHeroMuted" isCentered>
-          {describeEntries(t, listLabResults(labResults, 'TSH').length, changeCount)}
+          {describeEntries(listLabResults(labResults, 'TSH').length, changeCount, t)}
         </Text>
         <Button
           label={t('insights.locked.unlock')}

@@ -27,7 +27,7 @@ export function TshChart({ tshResults, doseChanges, tshBand, range }) {
   return (
     <>
       <View>
-        <ChartSvg geometry={geometry} label={describeChart(formatter, chartData)} />
+        <ChartSvg geometry={geometry} label={describeChart(chartData, formatter)} />
         {points.map((point, index) => (
           <ChartPointButton
             key={point.labResult.id}

@@ -2,7 +2,7 @@ import { filterByRange } from '../../domain/dateRanges';
 import { hasTshBand } from '../../domain/tshBand';
 
 /** The chart's text equivalent. Each result is named by its own button. */
-export function describeChart(formatter, { tshResults, doseChanges, tshBand, range }) {
+export function describeChart({ tshResults, doseChanges, tshBand, range }, formatter) {
   const { t, formatDate, formatDose, formatRange } = formatter;
   const overview = t('insights.trend.spoken.overview', {
     count: filterByRange(tshResults, range).length,

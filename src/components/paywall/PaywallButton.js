@@ -14,7 +14,7 @@ export function PaywallButton({ status, plan, isPurchasing, disabled, onPurchase
     case 'ready':
       return (
         <Button
-          label={isPurchasing ? t('paywall.purchasing') : getPurchaseLabel(t, plan)}
+          label={isPurchasing ? t('paywall.purchasing') : getPurchaseLabel(plan, t)}
           isBusy={isPurchasing}
           disabled={disabled}
           onPress={() => onPurchase(plan.id)}

@@ -15,7 +15,7 @@ export function PlanList({ plans, selectedPlan, onSelect, disabled }) {
         <RadioCard
           key={plan.id}
           title={t(`paywall.plans.${plan.id}.title`)}
-          description={getPlanDescription(t, plan)}
+          description={getPlanDescription(plan, t)}
           valueText={plan.price}
           isSelected={plan === selectedPlan}
           disabled={disabled}

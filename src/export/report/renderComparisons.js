@@ -27,13 +27,13 @@ const SOURCE_ID = 'symptom-response-delay';
 function renderWindowTile(formatter, comparison, side, summary) {
   const { t } = formatter;
   const { range } = comparison[side];
-  const { title, nearest, details } = describeWindow(formatter, comparison, side, DATE_STYLE);
+  const { title, nearest, details } = describeWindow(comparison, side, DATE_STYLE, formatter);
   return renderTile({
     title:
-      countDays(range) > 0 ? `${title} · ${formatDateSpan(formatter, range, DATE_STYLE)}` : title,
+      countDays(range) > 0 ? `${title} · ${formatDateSpan(range, DATE_STYLE, formatter)}` : title,
     figure: nearest?.value,
     text: nearest ? t('insights.comparison.resultDate', nearest) : t('insights.comparison.noLab'),
-    captions: [...details, describeCoverage(formatter, range, summary)],
+    captions: [...details, describeCoverage(range, summary, formatter)],
   });
 }
 
@@ -63,13 +63,13 @@ function renderComparison(state, doseChange, endDate) {
   );
   return html`<article class="unbreakable">
     <div class="heading">
-      <h3>${formatChangeTitle(formatter, doseChange)}</h3>
+      <h3>${formatChangeTitle(doseChange, formatter)}</h3>
       <p class="muted">${formatter.formatDate(doseChange.date, DATE_STYLE)}</p>
     </div>
     ${renderNote(doseChange)}
     <div class="tiles">${tiles}</div>
     <div class="tiles">${renderSymptomColumns(formatter, summaries)}</div>
-    ${renderCaptions([describeEarlierChanges(formatter, comparison, DATE_STYLE)])}
+    ${renderCaptions([describeEarlierChanges(comparison, DATE_STYLE, formatter)])}
   </article>`;
 }
 

@@ -27,7 +27,7 @@ function renderEntries(
   );
   return [
     doseChanges.map((doseChange) => {
-      const change = formatChangeTitle(formatter, doseChange);
+      const change = formatChangeTitle(doseChange, formatter);
       return renderEvent(t('report.log.doseChange', { change }), doseChange);
     }),
     labResults.map((labResult) => renderEvent(formatLabResult(labResult, formatter), labResult)),

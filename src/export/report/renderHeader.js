@@ -12,7 +12,7 @@ export function renderHeader({ formatter }, range, today) {
     <svg class="logo" viewBox="0 0 100 100" aria-hidden="true">${logoPaths}</svg>
     <div class="title">
       <h1>${t('report.title')}</h1>
-      <p>${formatDateSpan(formatter, range, 'longWithYear')}</p>
+      <p>${formatDateSpan(range, 'longWithYear', formatter)}</p>
     </div>
     <div class="origin">
       <strong>${t('report.origin')}</strong>
