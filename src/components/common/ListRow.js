@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
-import { Icon } from './Icon';
+import { Chevron } from './Chevron';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 function ActionIndicator({ isBusy }) {
   const { primary } = useTheme();
   if (isBusy) return <ActivityIndicator aria-hidden color={primary} />;
-  return <Icon name="chevron-forward" size={17} color="textMuted" />;
+  return <Chevron />;
 }
 
 /** A row with an icon tile. With `onPress` it is a button, and `accessory` defaults to a chevron. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useActions, useFormatter } from '../../context/AppContext';
-import { Icon } from '../common/Icon';
+import { Chevron } from '../common/Chevron';
 import { IconTile } from '../common/IconTile';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -34,7 +34,7 @@ export function DoseChangeItem({ doseChange }) {
           {[formatDate(date), note].filter(Boolean).join(' · ')}
         </Text>
       </View>
-      <Icon name="chevron-forward" size={17} color="textMuted" />
+      <Chevron />
     </Touchable>
   );
 }

@@ -1,19 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../common/Text';
+import { LegendItem } from '../common/LegendItem';
 import { DoseStatusCircle } from './DoseStatusCircle';
 import { EntryMarker } from './EntryMarker';
-
-function LegendItem({ label, children }) {
-  return (
-    <View style={styles.item}>
-      {children}
-      <Text variant="small" color="textMuted">
-        {label}
-      </Text>
-    </View>
-  );
-}
 
 /** Hidden from screen readers: each day's name already has these words. */
 export function CalendarLegend() {
@@ -44,5 +33,4 @@ const styles = StyleSheet.create({
     paddingTop: 6,
     paddingHorizontal: 8,
   },
-  item: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

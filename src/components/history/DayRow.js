@@ -7,6 +7,7 @@ import { useDayEntries } from '../../hooks/useDayEntries';
 import { useTheme } from '../../hooks/useTheme';
 import { formatDoseChange, formatLabResult, formatMealMark } from '../../i18n/entryText';
 import { Badge } from '../common/Badge';
+import { Chevron } from '../common/Chevron';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -94,7 +95,7 @@ export const DayRow = memo(function DayRow({ date, period }) {
           </View>
         )}
       </View>
-      <Icon name="chevron-forward" size={17} color="textMuted" />
+      <Chevron />
     </Touchable>
   );
 });

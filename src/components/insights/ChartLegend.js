@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../context/AppContext';
 import { useTheme } from '../../hooks/useTheme';
-import { LegendItem } from './LegendItem';
+import { LegendItem } from '../common/LegendItem';
 
 /** Explains what the chart had no room to label itself. */
 export function ChartLegend({ geometry, tshBand }) {

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DAYS_PER_WEEK } from '../../domain/dates';
 import { buildSymptomRows, getDaysPerWeek } from '../../domain/symptomDays';
+import { LegendItem } from '../common/LegendItem';
 import { Text } from '../common/Text';
 import { CardHeader } from './CardHeader';
-import { LegendItem } from './LegendItem';
 import { SERIES_COLORS } from './SymptomBarRow';
 import { SymptomBars } from './SymptomBars';
 

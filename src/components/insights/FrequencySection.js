@@ -9,10 +9,10 @@ import {
 import { useSymptomSummary } from '../../hooks/useSymptomSummary';
 import { describeCoverage, formatDateSpan } from '../../i18n/insightsText';
 import { Card } from '../common/Card';
+import { LegendItem } from '../common/LegendItem';
 import { LoadingState } from '../common/LoadingState';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
-import { LegendItem } from './LegendItem';
 import { SERIES_COLORS } from './SymptomBarRow';
 import { SymptomBars } from './SymptomBars';
 import { TilePair } from './TilePair';

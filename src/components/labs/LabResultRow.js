@@ -4,7 +4,7 @@ import { useActions, useFormatter, useSettings } from '../../context/AppContext'
 import { compareTshToBand, hasTshBand } from '../../domain/tshBand';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { formatLabResult } from '../../i18n/entryText';
-import { Icon } from '../common/Icon';
+import { Chevron } from '../common/Chevron';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { BandBadge } from './BandBadge';
@@ -68,7 +68,7 @@ export function LabResultRow({ labResult, isGroupedByDate }) {
         </View>
         <BandBadge bandPosition={bandPosition} isShort />
       </View>
-      <Icon name="chevron-forward" size={17} color="textMuted" />
+      <Chevron />
     </Touchable>
   );
 }

@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -19,11 +19,7 @@ export function PaywallNotice({ status }) {
   const { icon, tone } = NOTICES[status];
   const { foreground } = useTheme()[tone];
   const title = t(`paywall.notices.${status}.title`);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
-
+  useAnnouncement(title);
   return (
     <Card tone={tone} style={styles.notice}>
       <Icon name={icon} size={48} color={foreground} />

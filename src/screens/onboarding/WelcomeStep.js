@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
+import { FeatureList } from '../../components/common/FeatureList';
 import { HeroLayout } from '../../components/common/HeroLayout';
-import { ListRow } from '../../components/common/ListRow';
 import { Logo } from '../../components/common/Logo';
 import { Text } from '../../components/common/Text';
 import { useBackupPicker } from '../../hooks/useBackupPicker';
@@ -53,17 +53,11 @@ export function WelcomeStep({ onAccept }) {
   return (
     <HeroLayout hero={hero} footer={footer}>
       {!isTall && disclaimer}
-      <View>
-        {Object.entries(FEATURE_ICONS).map(([feature, icon]) => (
-          <ListRow
-            key={feature}
-            icon={icon}
-            title={t(`onboarding.features.${feature}.title`)}
-            subtitle={t(`onboarding.features.${feature}.text`)}
-            style={styles.feature}
-          />
-        ))}
-      </View>
+      <FeatureList
+        keyPrefix="onboarding.features"
+        iconsByFeature={FEATURE_ICONS}
+        rowStyle={styles.feature}
+      />
       {isTall && disclaimer}
     </HeroLayout>
   );
