@@ -5,7 +5,7 @@ import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DARK_THEME, LIGHT_THEME } from './src/constants/theme';
 import { AppContext } from './src/context/AppContext';
-import { ThemeContext } from './src/hooks/useTheme';
+import { ThemeContext } from './src/context/ThemeContext';
 import { i18n } from './src/i18n';
 import { ErrorBoundary } from './src/navigation/ErrorBoundary';
 import { RootNavigator } from './src/navigation/RootNavigator';

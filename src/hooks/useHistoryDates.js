@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useAppState } from '../context/AppContext';
 import { getMonthKey } from '../domain/dates';
 import { listHistoryDates } from '../domain/history';
-import { isMonthResolved } from '../store/historySelectors';
+import { isMonthResolved } from '../store/selectors';
 
 const PAGE_SIZE = 45;
 

@@ -1,15 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 import { useAppState } from '../context/AppContext';
-import { getMonthKey } from '../domain/dates';
 import { countObservedDays, countSymptomDays } from '../domain/symptomDays';
-import { getTrackingStartDate } from '../domain/trackingStart';
-
-function isRangeLoaded(state, { startDate }) {
-  const latestUnloadedKey = state.unloadedMonthKeys.at(-1);
-  if (!latestUnloadedKey) return true;
-  // An older month can still move the tracking start, unless that already precedes the range.
-  return latestUnloadedKey < getMonthKey(startDate) && getTrackingStartDate(state) <= startDate;
-}
+import { isRangeLoaded } from '../store/selectors';
 
 /**
  * The SymptomSummary of `range`, or null while a month that affects it is loading. Re-renders the

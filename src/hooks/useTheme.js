@@ -1,7 +1,5 @@
-import { createContext, useContext } from 'react';
-import { LIGHT_THEME } from '../constants/theme';
-
-export const ThemeContext = createContext(LIGHT_THEME);
+import { useContext } from 'react';
+import { ThemeContext } from '../context/ThemeContext';
 
 export function useTheme() {
   return useContext(ThemeContext);

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useHealthProvider } from '../../hooks/useHealthProvider';
 import { ListRow } from '../common/ListRow';
-import { useHealthProvider } from './useHealthProvider';
 
 /** Shows the system's permission prompt and calls `onAnswered` when it closes. */
 export function HealthConnectionRow({ onAnswered }) {

@@ -5,7 +5,7 @@ import { getFirstDateOfMonth } from '../../domain/calendar';
 import { getMonthKey } from '../../domain/dates';
 import { countMarkedDays, listMonthDays } from '../../domain/history';
 import { getMonth } from '../../domain/months';
-import { isMonthResolved } from '../../store/historySelectors';
+import { isMonthResolved } from '../../store/selectors';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { ScreenHeader } from '../common/ScreenHeader';

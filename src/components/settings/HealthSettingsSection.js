@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { useHealthProvider } from '../../hooks/useHealthProvider';
 import { useHealthQuery } from '../../hooks/useHealthQuery';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 import { HealthConnectionRow } from '../health/HealthConnectionRow';
-import { useHealthProvider } from '../health/useHealthProvider';
 
 function readPermission(health) {
   return health.getPermission();

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useHealthProvider } from '../../hooks/useHealthProvider';
 import { useHealthQuery } from '../../hooks/useHealthQuery';
 import { Icon } from '../common/Icon';
 import { ListGroup } from '../common/ListGroup';
@@ -6,7 +7,6 @@ import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 import { HealthConnectionRow } from '../health/HealthConnectionRow';
 import { HealthStrip } from '../health/HealthStrip';
-import { useHealthProvider } from '../health/useHealthProvider';
 
 const VISIBLE_PERMISSIONS = ['undetermined', 'granted'];
 

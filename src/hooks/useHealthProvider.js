@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../context/AppContext';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useServices } from '../context/AppContext';
+import { useAsyncAction } from './useAsyncAction';
 
 /** The name of the phone's health app, and a press handler that opens it. */
 export function useHealthProvider() {
