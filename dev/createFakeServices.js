@@ -19,8 +19,7 @@ import { createFakeWidgets } from './widgets.fake';
  * `deviceState` holds what a phone keeps outside the app, and each fake's configured outcome.
  */
 export function createFakeServices({ storage = createMemoryStorage(), ...overrides } = {}) {
-  const deviceState = createStore(() => ({ hapticCount: 0, isSplashVisible: true }));
-  const { setState } = deviceState;
+  const deviceState = createStore(() => ({}));
   return {
     deviceState,
     backHandler: createFakeBackHandler(),
@@ -28,9 +27,7 @@ export function createFakeServices({ storage = createMemoryStorage(), ...overrid
     createId: createFakeId,
     eventQueue: createFakeEventQueue(deviceState),
     files: createFakeFiles(),
-    haptics: {
-      confirmAction: async () => setState(({ hapticCount }) => ({ hapticCount: hapticCount + 1 })),
-    },
+    haptics: { async confirmAction() {} },
     health: createFakeHealth(deviceState),
     intents: createFakeIntents(deviceState),
     locale: createFakeLocale('en-GB'),
@@ -38,7 +35,7 @@ export function createFakeServices({ storage = createMemoryStorage(), ...overrid
     review: createFakeReview(deviceState),
     screenReader: { moveFocus() {} },
     searchIndex: createFakeSearchIndex(deviceState),
-    splashScreen: { hide: () => setState({ isSplashVisible: false }) },
+    splashScreen: { hide() {} },
     storage: addStorageFailures(storage, deviceState),
     watch: createFakeWatch(deviceState),
     widgets: createFakeWidgets(deviceState),

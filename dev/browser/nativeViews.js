@@ -1,19 +1,20 @@
 import { useEffect } from 'react';
-import { Linking, View } from 'react-native';
+import { Linking, useColorScheme, View } from 'react-native';
 import { Button } from '../../src/components/common/Button';
 import { EmptyState } from '../../src/components/common/EmptyState';
 import { FONTS, RADII } from '../../src/constants/theme';
 import { useTheme } from '../../src/hooks/useTheme';
 
-export function BrowserDateTimePicker({ mode, value, label, maximumDate, onChange }) {
+export function BrowserDateTimePicker({ mode, value, label, onChange }) {
   const theme = useTheme();
+  const colorScheme = useColorScheme();
   const style = {
     padding: 14,
     border: 'none',
     borderRadius: RADII.field,
     background: theme.surfaceTint,
     color: theme.text,
-    colorScheme: theme.isDark ? 'dark' : 'light',
+    colorScheme,
     font: `20px ${FONTS.bold}`,
   };
   return (
@@ -22,7 +23,6 @@ export function BrowserDateTimePicker({ mode, value, label, maximumDate, onChang
       aria-label={label}
       data-testid="dateTimePicker"
       defaultValue={value}
-      max={maximumDate}
       onChange={({ target }) => target.value && onChange(target.value)}
       style={style}
     />

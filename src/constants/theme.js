@@ -10,7 +10,6 @@ const HERO_COLORS = {
 
 export const LIGHT_THEME = {
   ...HERO_COLORS,
-  isDark: false,
   primary: '#1E4D2B',
   onPrimary: '#FFFFFF',
   background: '#F8F9FA',
@@ -39,7 +38,6 @@ export const LIGHT_THEME = {
 
 export const DARK_THEME = {
   ...HERO_COLORS,
-  isDark: true,
   primary: '#9AD3AB',
   onPrimary: '#0E2415',
   background: '#0D1511',

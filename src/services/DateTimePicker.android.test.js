@@ -26,12 +26,11 @@ beforeEach(() => {
 });
 
 test('DateTimePicker opens the dialog on mount', () => {
-  const { dialogOptions } = renderPicker({ maximumDate: '2027-01-11' });
+  const { dialogOptions } = renderPicker();
 
   expect(dialogOptions).toMatchObject({
     mode: 'date',
     value: new Date('2027-01-05T12:00'),
-    maximumDate: new Date('2027-01-11T23:59:59.999'),
     is24Hour: true,
     firstDayOfWeek: 1,
   });

@@ -32,15 +32,6 @@ function formatValue(mode, date) {
   return dayjs(date).format(VALUE_FORMATS[mode]);
 }
 
-function getSharedOptions({ mode, value, maximumDate }) {
-  const hasMaximum = mode === 'date' && Boolean(maximumDate);
-  return {
-    mode,
-    value: parseValue(mode, value),
-    maximumDate: hasMaximum ? dayjs(maximumDate).endOf('day').toDate() : undefined,
-  };
-}
-
 // UIDatePicker takes the hour cycle and the first weekday from its locale's ICU keywords.
 function buildLocaleIdentifier({ languageTag, firstWeekday, uses24HourClock }) {
   const hourCycle = uses24HourClock ? 'h23' : 'h12';
@@ -48,10 +39,11 @@ function buildLocaleIdentifier({ languageTag, firstWeekday, uses24HourClock }) {
 }
 
 function InlinePicker(props) {
-  const { mode, label, accentColor, onChange } = props;
+  const { mode, value, label, accentColor, onChange } = props;
   return (
     <NativeDateTimePicker
-      {...getSharedOptions(props)}
+      mode={mode}
+      value={parseValue(mode, value)}
       display={mode === 'time' ? 'spinner' : 'inline'}
       locale={buildLocaleIdentifier(props)}
       accentColor={accentColor}
@@ -63,11 +55,12 @@ function InlinePicker(props) {
 }
 
 function DialogPicker(props) {
-  const { mode, uses24HourClock, firstWeekday, onChange, onClose } = props;
+  const { mode, value, uses24HourClock, firstWeekday, onChange, onClose } = props;
 
   // Effect events read the latest props without re-running the effect and resetting the dialog.
   const getDialogOptions = useEffectEvent(() => ({
-    ...getSharedOptions(props),
+    mode,
+    value: parseValue(mode, value),
     is24Hour: uses24HourClock,
     firstDayOfWeek: firstWeekday,
   }));
@@ -117,7 +110,6 @@ function DialogPicker(props) {
  * @param {object} props
  * @param {'date' | 'time'} props.mode
  * @param {string} props.value Local 'YYYY-MM-DD' in date mode, 'HH:mm' in time mode.
- * @param {string} [props.maximumDate] Last selectable 'YYYY-MM-DD' in date mode.
  * @param {boolean} props.uses24HourClock
  * @param {number} props.firstWeekday 0 (Sunday) to 6 (Saturday).
  * @param {string} props.languageTag iOS only; Android's dialog follows the system language.

@@ -9,14 +9,10 @@ const TRACK_PADDING = 2;
  * One choice from a few. The segments wrap when their labels do not fit on one line.
  * @param {{ value: unknown, label: string, accessibleLabel?: string }[]} props.options
  */
-export function SegmentedControl({ label, options, value, onChange, style }) {
+export function SegmentedControl({ label, options, value, onChange }) {
   const { chip } = useTheme();
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      style={[styles.track, { backgroundColor: chip }, style]}
-    >
+    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: chip }]}>
       {options.map((option) => (
         <Chip
           key={option.label}
