@@ -6,8 +6,9 @@ const {
   withDangerousMod,
   withPlugins,
 } = require('expo/config-plugins');
+const { upsertComponent } = require('./android/upsertComponent');
 const { RESOURCE_QUALIFIERS, writeLocalizedStrings } = require('./android/writeLocalizedStrings');
-const withAndroidShortcuts = require('./withAndroidShortcuts');
+const { readMessages } = require('./readMessages');
 
 const IMAGE_PROVIDER_NAME = 'com.reactnativeandroidwidget.RNWidgetImageProvider';
 // The shortest period that Android allows.
@@ -43,7 +44,7 @@ function buildWidgetConfig({ size, ...widget }) {
 }
 
 function buildPickerStrings(language) {
-  const { widgetPicker } = require(`../src/i18n/locales/${language}/shortcuts.json`);
+  const { widgetPicker } = readMessages(language, 'shortcuts');
   return WIDGETS.flatMap(({ size }) =>
     Object.entries(widgetPicker[size]).map(([key, value]) =>
       AndroidConfig.Resources.buildResourceItem({ name: `widget_${size}_${key}`, value }),
@@ -71,20 +72,16 @@ async function writePickerResources(modConfig) {
 function removeImageProvider(modConfig) {
   const manifest = AndroidConfig.Manifest.ensureToolsAvailable(modConfig.modResults);
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
-  const otherProviders = (application.provider ?? []).filter(
-    (provider) => provider.$['android:name'] !== IMAGE_PROVIDER_NAME,
-  );
   const removal = { $: { 'android:name': IMAGE_PROVIDER_NAME, 'tools:node': 'remove' } };
-  application.provider = [...otherProviders, removal];
+  upsertComponent(application, 'provider', removal);
   return modConfig;
 }
 
-/** Declares what the app puts on Android's home screen: two widgets and the launcher shortcuts. */
+/** Declares the two home screen widgets and their entries in the widget picker. */
 module.exports = function withAndroidWidgets(config) {
   return withPlugins(config, [
     ['react-native-android-widget', { fonts: FONT_PATHS, widgets: WIDGETS.map(buildWidgetConfig) }],
     [withDangerousMod, ['android', writePickerResources]],
     [withAndroidManifest, removeImageProvider],
-    withAndroidShortcuts,
   ]);
 };

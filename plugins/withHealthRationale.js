@@ -7,7 +7,9 @@ const {
   withDangerousMod,
   withPlugins,
 } = require('expo/config-plugins');
+const { upsertComponent } = require('./android/upsertComponent');
 const { writeLocalizedStrings } = require('./android/writeLocalizedStrings');
+const { readMessages } = require('./readMessages');
 
 const ACTIVITY_FILE_NAME = 'PrivacyActivity.kt';
 
@@ -37,13 +39,6 @@ const ACTIVITY_ALIAS = {
   ],
 };
 
-function upsertComponent(application, tagName, component) {
-  const otherComponents = (application[tagName] ?? []).filter(
-    ({ $ }) => $['android:name'] !== component.$['android:name'],
-  );
-  application[tagName] = [...otherComponents, component];
-}
-
 function declareActivity(modConfig) {
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
   upsertComponent(application, 'activity', ACTIVITY);
@@ -52,7 +47,7 @@ function declareActivity(modConfig) {
 }
 
 function buildPrivacyStrings(language) {
-  const { privacy } = require(`../src/i18n/locales/${language}/about.json`);
+  const { privacy } = readMessages(language, 'about');
   const { title, statement, ...topics } = privacy;
   const topicParagraphs = Object.values(topics).map(
     (topic) => `<b>${escapeHtml(topic.title)}</b><br>${escapeHtml(topic.text)}`,

@@ -1,8 +1,9 @@
 // Renders the PNG files in assets/ from assets/logo.svg.
-// Usage: node scripts/renderIcons.js <path to a Chromium executable>
+// Usage: node scripts/renderIcons.js
 const fs = require('node:fs');
 const path = require('node:path');
 const { chromium } = require('@playwright/test');
+const { findChromium } = require('../e2e/support/findChromium');
 
 const ASSET_DIRECTORY = path.join(__dirname, '..', 'assets');
 const GRADIENT = 'linear-gradient(#1E4D2B, #23694A)';
@@ -29,8 +30,8 @@ async function renderIcon(page, { fileName, sizePx, logoScale, background = 'non
   await page.screenshot({ path: path.join(ASSET_DIRECTORY, fileName), omitBackground: true });
 }
 
-async function renderIcons(executablePath) {
-  const browser = await chromium.launch({ executablePath });
+async function renderIcons() {
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage();
   for (const icon of ICONS) {
     await renderIcon(page, icon);
@@ -38,4 +39,4 @@ async function renderIcons(executablePath) {
   await browser.close();
 }
 
-renderIcons(process.argv[2]);
+renderIcons();

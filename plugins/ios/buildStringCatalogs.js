@@ -1,14 +1,10 @@
 // Builds Xcode string catalogues from the i18n files. Swift uses the i18n keys as its own keys.
-const path = require('node:path');
+const { readMessages } = require('../readMessages');
 
-const LOCALE_DIRECTORY = path.resolve(__dirname, '../../src/i18n/locales');
 const SOURCE_LANGUAGE = 'en';
 const NATIVE_TOPICS = ['intents', 'symptoms', 'widgets'];
 const HEALTH_PERMISSION_KEYS = ['NSHealthShareUsageDescription', 'NSHealthUpdateUsageDescription'];
 const PLACEHOLDER_PATTERN = /{{\w+}}/g;
-
-const readTopic = (language, topic) =>
-  require(path.join(LOCALE_DIRECTORY, language, `${topic}.json`));
 
 const createStringUnit = (value) => ({ stringUnit: { state: 'translated', value } });
 
@@ -26,19 +22,19 @@ function listMessageEntries(key, message) {
 }
 
 function listLocalizableEntries(language) {
-  return NATIVE_TOPICS.flatMap((topic) => listMessageEntries(topic, readTopic(language, topic)));
+  return NATIVE_TOPICS.flatMap((topic) => listMessageEntries(topic, readMessages(language, topic)));
 }
 
 function listPhraseEntries(language) {
-  const sourceIntents = readTopic(SOURCE_LANGUAGE, 'intents');
-  return Object.entries(readTopic(language, 'intents')).map(([intentName, { phrases }]) => [
+  const sourceIntents = readMessages(SOURCE_LANGUAGE, 'intents');
+  return Object.entries(readMessages(language, 'intents')).map(([intentName, { phrases }]) => [
     sourceIntents[intentName].phrases[0],
     { stringSet: { state: 'translated', values: phrases } },
   ]);
 }
 
 function listPermissionEntries(language) {
-  const { permissionText } = readTopic(language, 'health');
+  const { permissionText } = readMessages(language, 'health');
   return HEALTH_PERMISSION_KEYS.map((key) => [key, createStringUnit(permissionText)]);
 }
 
