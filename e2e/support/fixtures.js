@@ -1,5 +1,5 @@
 const { test: baseTest, expect } = require('@playwright/test');
-const { createTranslator } = require('./createTranslator');
+const { i18n } = require('../../src/i18n');
 
 const BACKGROUND_COLORS = { light: 'rgb(248, 249, 250)', dark: 'rgb(13, 21, 17)' };
 
@@ -53,7 +53,7 @@ const test = baseTest.extend({
     page.on('console', (message) => {
       if (message.type() === 'error') errorMessages.push(message.text());
     });
-    await runTest(createAppDriver(page, createTranslator(locale.split('-')[0])));
+    await runTest(createAppDriver(page, i18n.getFixedT(locale.split('-')[0])));
     expect(errorMessages).toEqual([]);
   },
 });
