@@ -35,6 +35,11 @@ export function buildDoseLog(localTime, overrides) {
   };
 }
 
+/** One log at 07:00 on each date from `startDate` through `endDate`. */
+export function buildDoseLogs(startDate, endDate) {
+  return listDates(startDate, endDate).map((date) => buildDoseLog(`${date}T07:00`));
+}
+
 export function buildMealMark(localTime, overrides) {
   const at = toInstant(localTime);
   const date = localTime.slice(0, 10);
@@ -44,6 +49,10 @@ export function buildMealMark(localTime, overrides) {
 export function buildSymptomLog(date, symptom) {
   const createdAt = toInstant(`${date}T06:00`);
   return { id: createFakeId(), date, symptom, source: 'app', createdAt };
+}
+
+export function buildSymptomLogs(startDate, endDate, symptom) {
+  return listDates(startDate, endDate).map((date) => buildSymptomLog(date, symptom));
 }
 
 export function buildLabResult(date, value, { test = 'TSH', ...overrides } = {}) {

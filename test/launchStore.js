@@ -38,8 +38,3 @@ export async function getFireAt({ actions, services }, id) {
   await actions.waitUntilIdle();
   return services.notifier.getScheduledItems().find((item) => item.id === id)?.fireAt ?? null;
 }
-
-/** For a test that provokes a handled failure, which the app logs with console.warn. */
-export function silenceErrorLog() {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-}

@@ -1,14 +1,8 @@
-import {
-  BEDTIME_SETTINGS,
-  buildData,
-  buildDoseLog,
-  listDates,
-  toInstant,
-} from '../../test/builders';
+import { BEDTIME_SETTINGS, buildData, buildDoseLogs, toInstant } from '../../test/builders';
 import { isRatingPromptDue } from './ratingPrompt';
 
 function buildStreakData(startDate, settings) {
-  const doseLogs = listDates(startDate, '2027-01-10').map((date) => buildDoseLog(`${date}T07:00`));
+  const doseLogs = buildDoseLogs(startDate, '2027-01-10');
   return buildData({ doseLogs, settings });
 }
 

@@ -2,8 +2,7 @@ import {
   buildData,
   buildDoseChange,
   buildDoseLog,
-  buildSymptomLog,
-  listDates,
+  buildSymptomLogs,
   toInstant,
 } from '../../test/builders';
 import { buildDoseComparison } from './doseComparison';
@@ -18,10 +17,6 @@ import {
 
 const DOSE_CHANGE = buildDoseChange('2027-03-01', 75, 88);
 
-function buildSymptomLogs(startDate, endDate, symptom = 'fatigue') {
-  return listDates(startDate, endDate).map((date) => buildSymptomLog(date, symptom));
-}
-
 function buildOnboardingSettings(date) {
   return { disclaimerAcceptedAt: toInstant(`${date}T08:00`) };
 }
@@ -35,24 +30,24 @@ describe('days a week around a change on 1 Mar', () => {
   }
 
   test('12 dates in 42 days are 2.0', () => {
-    const symptomLogs = buildSymptomLogs('2027-02-16', '2027-02-27');
+    const symptomLogs = buildSymptomLogs('2027-02-16', '2027-02-27', 'fatigue');
     expect(getFatigueValues({ symptomLogs })).toEqual([2, 0]);
   });
 
   test('6 dates with the next change on 29 Mar are 1.5', () => {
-    const symptomLogs = buildSymptomLogs('2027-03-24', '2027-04-02');
+    const symptomLogs = buildSymptomLogs('2027-03-24', '2027-04-02', 'fatigue');
     const doseChanges = [DOSE_CHANGE, buildDoseChange('2027-03-29', 88, 100)];
     expect(getFatigueValues({ symptomLogs, doseChanges })).toEqual([0, 1.5]);
   });
 
   test('12 dates with tracking from 16 Feb are 6.0', () => {
-    const symptomLogs = buildSymptomLogs('2027-02-16', '2027-02-27');
+    const symptomLogs = buildSymptomLogs('2027-02-16', '2027-02-27', 'fatigue');
     const settings = buildOnboardingSettings('2027-02-16');
     expect(getFatigueValues({ symptomLogs, settings })).toEqual([6, 0]);
   });
 
   test('a window with no observed days is null, not 0', () => {
-    const symptomLogs = buildSymptomLogs('2027-03-02', '2027-03-07');
+    const symptomLogs = buildSymptomLogs('2027-03-02', '2027-03-07', 'fatigue');
     const settings = buildOnboardingSettings('2027-03-02');
     expect(getFatigueValues({ symptomLogs, settings })).toEqual([null, 1]);
   });
@@ -79,7 +74,7 @@ describe('30 against 30 days on 30 Jun', () => {
   test('rows hold the logged symptoms, most frequent first', () => {
     const data = buildData({
       symptomLogs: [
-        ...buildSymptomLogs('2027-05-01', '2027-05-02'),
+        ...buildSymptomLogs('2027-05-01', '2027-05-02', 'fatigue'),
         ...buildSymptomLogs('2027-05-31', '2027-06-02', 'cold'),
       ],
     });

@@ -6,7 +6,7 @@ import {
   buildDoseLog,
   buildLabResult,
   buildMealMark,
-  buildSymptomLog,
+  buildSymptomLogs,
   listDates,
   toInstant,
 } from '../../test/builders';
@@ -18,7 +18,7 @@ const TEN_YEARS = { startDate: '2017-07-01', endDate: '2027-06-30' };
 const PATIENT = buildData({
   settings: { tshLow: 0.5, tshHigh: 2.5 },
   doseLogs: listDates('2027-03-01', '2027-06-24').map((date) => buildDoseLog(`${date}T07:05`)),
-  symptomLogs: listDates('2027-04-10', '2027-04-21').map((date) => buildSymptomLog(date, 'cold')),
+  symptomLogs: buildSymptomLogs('2027-04-10', '2027-04-21', 'cold'),
   labResults: [
     buildLabResult('2027-01-05', 9.87),
     buildLabResult('2027-05-03', 6.2),

@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen } from '@testing-library/react-native';
+import { silenceErrorLog } from '../../test/silenceErrorLog';
 import { DateTimePicker } from './DateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -99,7 +100,7 @@ test('DateTimePicker calls only onClose on dismissal', () => {
 });
 
 test('DateTimePicker calls onClose when the dialog fails to open', () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  silenceErrorLog();
   const { props, dialogOptions } = renderPicker();
 
   dialogOptions.onError(new Error('No activity'));

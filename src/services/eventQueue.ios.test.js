@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { silenceErrorLog } from '../../test/launchStore';
 import { emitNativeEvent } from '../../test/mocks/surfacesModule';
+import { silenceErrorLog } from '../../test/silenceErrorLog';
 import { eventQueue } from './eventQueue';
 
 jest.mock('./surfacesModule', () => require('../../test/mocks/surfacesModule'));

@@ -1,4 +1,5 @@
 import { impactAsync } from 'expo-haptics';
+import { silenceErrorLog } from '../../test/silenceErrorLog';
 import { haptics } from './haptics';
 
 jest.mock('expo-haptics', () => ({
@@ -17,7 +18,7 @@ test('confirmAction plays one medium impact', async () => {
 });
 
 test('confirmAction resolves when the haptic engine fails', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  silenceErrorLog();
   impactAsync.mockRejectedValue(new Error('No vibrator'));
 
   await expect(haptics.confirmAction()).resolves.toBeUndefined();

@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
+import { silenceErrorLog } from '../../test/silenceErrorLog';
 import { createNotifier } from './notifier';
 
 jest.mock('expo-notifications', () => require('../../test/mocks/expoNotifications'));
@@ -122,7 +123,7 @@ describe('exact alarms', () => {
   });
 
   test('openExactAlarmSettings falls back to the app settings', async () => {
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    silenceErrorLog();
     Linking.sendIntent.mockRejectedValueOnce(new Error('Could not launch Intent'));
 
     await createNotifier().openExactAlarmSettings();

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
+import { silenceErrorLog } from '../../test/silenceErrorLog';
 import { i18n } from '../i18n';
 import { createNotifier } from './notifier';
 
@@ -194,7 +195,7 @@ describe('subscribeToActions', () => {
   });
 
   test('keeps the notification when the listener rejects', async () => {
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    silenceErrorLog();
     notifier.subscribeToActions(() => Promise.reject(new Error('Write failed')));
 
     await emitResponse(RESPONSE);

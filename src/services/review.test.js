@@ -1,5 +1,6 @@
 import * as StoreReview from 'expo-store-review';
 import { Linking } from 'react-native';
+import { silenceErrorLog } from '../../test/silenceErrorLog';
 import { review } from './review';
 
 jest.mock('expo-store-review');
@@ -8,7 +9,7 @@ const STORE_URL = 'https://store.example/levowing';
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  silenceErrorLog();
   jest.spyOn(Linking, 'openURL').mockResolvedValue();
   StoreReview.isAvailableAsync.mockResolvedValue(true);
   StoreReview.requestReview.mockResolvedValue();

@@ -1,4 +1,5 @@
-import { launchStore, silenceErrorLog } from '../../test/launchStore';
+import { launchStore } from '../../test/launchStore';
+import { silenceErrorLog } from '../../test/silenceErrorLog';
 import { eventQueue } from './eventQueue';
 import { searchIndex } from './searchIndex';
 import { watch } from './watch';

@@ -1,6 +1,6 @@
 import { createFakeId } from '../../dev/id.fake';
 import { createMemoryStorage } from '../../dev/storage.fake';
-import { silenceErrorLog } from '../../test/launchStore';
+import { silenceErrorLog } from '../../test/silenceErrorLog';
 import { createRecordStore } from './createRecordStore';
 
 const buildRecords = (text) => [

@@ -3,7 +3,8 @@
 import { createFakeServices } from '../../dev/createFakeServices';
 import { createMemoryStorage } from '../../dev/storage.fake';
 import storedEntries from '../../test/fixtures/storage-v1.json';
-import { relaunchStore, silenceErrorLog } from '../../test/launchStore';
+import { relaunchStore } from '../../test/launchStore';
+import { silenceErrorLog } from '../../test/silenceErrorLog';
 import { BACKUP_DATA, BACKUP_TEXT, readDataAfterRelaunch } from '../../test/storedData';
 import { readBackup } from './backupFile';
 

@@ -1,10 +1,6 @@
 import { buildScenario } from '../../dev/scenarios/loadScenario';
-import {
-  createTestServices,
-  launchStore,
-  relaunchStore,
-  silenceErrorLog,
-} from '../../test/launchStore';
+import { createTestServices, launchStore, relaunchStore } from '../../test/launchStore';
+import { silenceErrorLog } from '../../test/silenceErrorLog';
 
 function findKey({ entries }, suffix) {
   return [...entries.keys()].find((key) => key.endsWith(suffix));

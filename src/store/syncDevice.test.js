@@ -1,6 +1,7 @@
 import { buildData, buildDoseLog, setLocalTime, toInstant } from '../../test/builders';
 import { buildDoseEvent } from '../../test/eventBuilders';
-import { getFireAt, launchStore, silenceErrorLog } from '../../test/launchStore';
+import { getFireAt, launchStore } from '../../test/launchStore';
+import { silenceErrorLog } from '../../test/silenceErrorLog';
 
 const REMINDER_ID = 'reminder:2027-01-11';
 const NUDGE_ID = 'waitNudge:2027-01-11';

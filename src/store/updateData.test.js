@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { buildDoseLog, setLocalTime } from '../../test/builders';
 import { commandArbitrary, runCommand } from '../../test/commandArbitraries';
-import { launchStore, relaunchStore, silenceErrorLog } from '../../test/launchStore';
+import { launchStore, relaunchStore } from '../../test/launchStore';
+import { silenceErrorLog } from '../../test/silenceErrorLog';
 import { BACKUP_DATA, readAppData, readDataAfterRelaunch } from '../../test/storedData';
 import { addDoseLog } from '../domain/doseLogs';
 import { ValidationError } from '../domain/ValidationError';

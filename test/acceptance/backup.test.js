@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { buildData, buildDoseLog } from '../builders';
-import { createTestServices, silenceErrorLog } from '../launchStore';
+import { createTestServices } from '../launchStore';
 import { mountApp, openTab, pressButton, renderApp, typeText } from '../renderApp';
+import { renderSettings } from '../renderTabs';
+import { silenceErrorLog } from '../silenceErrorLog';
 import { BACKUP_DATA, BACKUP_TEXT } from '../storedData';
 
 async function pickFile(services, file) {
@@ -10,10 +12,9 @@ async function pickFile(services, file) {
 }
 
 async function pickFileInSettings(file) {
-  const app = await renderApp({
+  const app = await renderSettings({
     data: buildData({ doseLogs: [buildDoseLog('2027-01-10T07:00')] }),
   });
-  await openTab('Settings');
   await pickFile(app.services, file);
   return app;
 }
@@ -22,8 +23,7 @@ beforeEach(silenceErrorLog);
 
 describe('backup', () => {
   test('a free user can save a backup', async () => {
-    const { services } = await renderApp({ data: BACKUP_DATA });
-    await openTab('Settings');
+    const { services } = await renderSettings({ data: BACKUP_DATA });
     await pressButton(/^Save a backup/);
     expect(JSON.parse(services.files.sharedFiles[0].text)).toMatchObject(BACKUP_DATA);
   });
@@ -113,8 +113,7 @@ describe('restore', () => {
 
 describe('Delete all data', () => {
   async function openDeleteSheet() {
-    const app = await renderApp({ data: BACKUP_DATA, isPro: true });
-    await openTab('Settings');
+    const app = await renderSettings({ data: BACKUP_DATA, isPro: true });
     await pressButton('Delete all data');
     return app;
   }

@@ -7,9 +7,10 @@ import {
   buildMealMark,
   toInstant,
 } from '../builders';
-import { getFireAt, silenceErrorLog } from '../launchStore';
+import { getFireAt } from '../launchStore';
 import { pickValue, pressButton, pressControl, typeText } from '../renderApp';
-import { renderHistory } from '../renderHistory';
+import { renderHistory } from '../renderTabs';
+import { silenceErrorLog } from '../silenceErrorLog';
 
 const doseLogs = [buildDoseLog('2027-01-09T07:02', { source: 'widget' })];
 

@@ -4,13 +4,14 @@ import {
   BEDTIME_SETTINGS,
   buildData,
   buildDoseLog,
+  buildDoseLogs,
   buildMealMark,
-  listDates,
   setLocalTime,
   toInstant,
 } from '../builders';
-import { getFireAt, silenceErrorLog } from '../launchStore';
+import { getFireAt } from '../launchStore';
 import { advanceClockTo, changeAppState, pickValue, pressButton, renderApp } from '../renderApp';
+import { silenceErrorLog } from '../silenceErrorLog';
 
 const NUDGE_ID = 'waitNudge:2027-01-11';
 
@@ -101,9 +102,7 @@ describe('morning mode', () => {
   });
 
   test('the streak includes months that load after launch', async () => {
-    const doseLogs = listDates('2026-09-01', '2027-01-10').map((date) =>
-      buildDoseLog(`${date}T07:00`),
-    );
+    const doseLogs = buildDoseLogs('2026-09-01', '2027-01-10');
     await renderApp({ data: buildData({ doseLogs }) });
     expect(screen.getByText('132 days in a row')).toBeOnTheScreen();
   });

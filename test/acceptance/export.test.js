@@ -8,8 +8,9 @@ import {
   buildMealMark,
   buildSymptomLog,
 } from '../builders';
-import { silenceErrorLog } from '../launchStore';
-import { openTab, pickValue, pressButton, pressControl, renderApp } from '../renderApp';
+import { pickValue, pressButton, pressControl } from '../renderApp';
+import { renderSettings } from '../renderTabs';
+import { silenceErrorLog } from '../silenceErrorLog';
 
 const DATA = buildData({
   doseLogs: [buildDoseLog('2027-04-01T07:00'), buildDoseLog('2027-04-02T07:00')],
@@ -20,8 +21,12 @@ const DATA = buildData({
 });
 
 async function openExport(options) {
-  const app = await renderApp({ now: '2027-06-30T09:00', isPro: true, data: DATA, ...options });
-  await openTab('Settings');
+  const app = await renderSettings({
+    now: '2027-06-30T09:00',
+    isPro: true,
+    data: DATA,
+    ...options,
+  });
   await pressButton(/^Export/);
   return app.services;
 }

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildData } from '../builders';
-import { silenceErrorLog } from '../launchStore';
 import { changeAppState, openTab, pressButton, renderApp } from '../renderApp';
+import { renderSettings } from '../renderTabs';
+import { silenceErrorLog } from '../silenceErrorLog';
 
 function renderConnected(healthReadOutcome, settings) {
   const deviceState = { healthPermission: 'granted', healthReadOutcome };
@@ -70,16 +71,14 @@ describe('the health strip', () => {
 
 describe('the Settings row', () => {
   test('connects the strip on Today', async () => {
-    await renderApp();
-    await openTab('Settings');
+    await renderSettings();
     await pressButton(/^Connect Apple Health/);
     await openTab('Today');
     expect(screen.getByText('68.4 kg')).toBeOnTheScreen();
   });
 
   test('opens the system page after a refusal', async () => {
-    const { services } = await renderApp({ deviceState: { healthPermission: 'denied' } });
-    await openTab('Settings');
+    const { services } = await renderSettings({ deviceState: { healthPermission: 'denied' } });
     await pressButton(/^Apple Health, Access is off/);
     expect(services.deviceState.getState().openedSystemPage).toBe('healthSettings');
   });

@@ -9,7 +9,7 @@ import {
   buildSymptomLog,
 } from '../builders';
 import { advanceClockTo, flushUpdates, pickValue, pressButton } from '../renderApp';
-import { renderHistory } from '../renderHistory';
+import { renderHistory } from '../renderTabs';
 
 const doseLogs = [buildDoseLog('2027-01-10T07:02')];
 

@@ -4,19 +4,14 @@ import {
   buildData,
   buildDoseChange,
   buildLabResult,
-  buildSymptomLog,
-  listDates,
+  buildSymptomLogs,
   toInstant,
 } from '../builders';
-import { silenceErrorLog } from '../launchStore';
 import { openTab, pressButton, pressControl, renderApp } from '../renderApp';
+import { silenceErrorLog } from '../silenceErrorLog';
 
 const DOSE_CHANGE = buildDoseChange('2027-03-01', 75, 88);
 const TSH_RESULTS = [buildLabResult('2027-03-01', 6.2), buildLabResult('2027-04-12', 2.1)];
-
-function buildFatigueLogs(startDate, endDate) {
-  return listDates(startDate, endDate).map((date) => buildSymptomLog(date, 'fatigue'));
-}
 
 async function renderInsights(data, options) {
   const app = await renderApp({ isPro: true, now: '2027-06-30T09:00', data, ...options });
@@ -75,8 +70,8 @@ describe('the TSH chart', () => {
 describe('before and after', () => {
   test('check 8: a change from 75 to 88 µg shows TSH and symptoms for both windows', async () => {
     const symptomLogs = [
-      ...buildFatigueLogs('2027-02-01', '2027-02-12'),
-      ...buildFatigueLogs('2027-03-02', '2027-03-04'),
+      ...buildSymptomLogs('2027-02-01', '2027-02-12', 'fatigue'),
+      ...buildSymptomLogs('2027-03-02', '2027-03-04', 'fatigue'),
     ];
     await renderInsights(
       buildData({ symptomLogs, labResults: TSH_RESULTS, doseChanges: [DOSE_CHANGE] }),
@@ -125,7 +120,9 @@ describe('symptom days', () => {
   });
 
   test('a chip tapped on Today updates the mounted tab', async () => {
-    await renderInsights(buildData({ symptomLogs: buildFatigueLogs('2027-05-29', '2027-06-01') }));
+    await renderInsights(
+      buildData({ symptomLogs: buildSymptomLogs('2027-05-29', '2027-06-01', 'fatigue') }),
+    );
     await openTab('Today');
     await pressControl('checkbox', 'Fatigue');
     await openTab('Insights');
@@ -134,7 +131,7 @@ describe('symptom days', () => {
 
   test('no figure is shown while a month of the period is loading', async () => {
     const { store } = await renderInsights(
-      buildData({ symptomLogs: buildFatigueLogs('2027-06-01', '2027-06-02') }),
+      buildData({ symptomLogs: buildSymptomLogs('2027-06-01', '2027-06-02', 'fatigue') }),
     );
     act(() => store.setState({ unloadedMonthKeys: ['2027-05'] }));
     expect(screen.queryByLabelText(/^Fatigue\./)).not.toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildData, buildLabResult } from '../builders';
-import { silenceErrorLog } from '../launchStore';
 import { openTab, pickValue, pressButton, pressControl, renderApp, typeText } from '../renderApp';
+import { silenceErrorLog } from '../silenceErrorLog';
 
 const FT4_RESULT = buildLabResult('2027-01-04', 16.2, { test: 'FT4', refLow: 12, refHigh: 22 });
 

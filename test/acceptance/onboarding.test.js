@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { silenceErrorLog } from '../launchStore';
 import { openTab, pressButton, pressControl, renderApp, typeText } from '../renderApp';
+import { silenceErrorLog } from '../silenceErrorLog';
 
 async function openScheduleStep(options) {
   const app = await renderApp({ data: null, ...options });

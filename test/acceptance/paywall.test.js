@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { billing as unavailableBilling } from '../../src/services/billing.android';
-import { silenceErrorLog } from '../launchStore';
 import {
   advanceClockTo,
   flushUpdates,
@@ -9,18 +8,14 @@ import {
   pressControl,
   renderApp,
 } from '../renderApp';
+import { renderSettings } from '../renderTabs';
+import { silenceErrorLog } from '../silenceErrorLog';
 
 const LIFETIME_ACCOUNT = { billingPurchases: [{ plan: 'lifetime', expiresAt: null }] };
 const UNREACHABLE_MESSAGE = 'Couldn’t reach the store. Try again.';
 
-async function openSettings(options) {
-  const { services } = await renderApp(options);
-  await openTab('Settings');
-  return services;
-}
-
 async function openPaywall(options) {
-  const services = await openSettings(options);
+  const { services } = await renderSettings(options);
   await pressButton(/^Unlock Pro/);
   return services;
 }
@@ -154,14 +149,14 @@ describe('restore', () => {
   });
 
   test('Settings restores a purchase', async () => {
-    const { deviceState } = await openSettings();
-    deviceState.setState(LIFETIME_ACCOUNT);
+    const { services } = await renderSettings();
+    services.deviceState.setState(LIFETIME_ACCOUNT);
     await pressButton('Restore purchases');
     expect(screen.getByText('Lifetime, paid once')).toBeOnTheScreen();
   });
 
   test('an unreachable store shows an error toast', async () => {
-    await openSettings({ deviceState: { billingOutcome: 'fail' } });
+    await renderSettings({ deviceState: { billingOutcome: 'fail' } });
     await pressButton('Restore purchases');
     expect(screen.getByRole('alert')).toHaveTextContent(UNREACHABLE_MESSAGE);
   });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { silenceErrorLog } from '../launchStore';
 import { pressButton, renderApp } from '../renderApp';
+import { silenceErrorLog } from '../silenceErrorLog';
 
 const READ_FAILURE = { deviceState: { storageFailure: 'read' } };
 

@@ -11,14 +11,9 @@ import {
   renderApp,
   typeText,
 } from '../renderApp';
+import { renderSettings } from '../renderTabs';
 
 const DENIED = { deviceState: { notificationPermission: 'denied' } };
-
-async function renderSettings(options) {
-  const app = await renderApp(options);
-  await openTab('Settings');
-  return app;
-}
 
 describe('notification permission', () => {
   test('check 10: when denied, Today shows the countdowns and Settings shows the banner', async () => {

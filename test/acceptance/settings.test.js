@@ -3,13 +3,8 @@ import packageJson from '../../package.json';
 import sources from '../../src/content/sources.json';
 import { buildData, buildLabResult, listDates } from '../builders';
 import { buildDoseEvent } from '../eventBuilders';
-import { changeAppState, openTab, pressButton, pressControl, renderApp } from '../renderApp';
-
-async function renderSettings(options) {
-  const app = await renderApp(options);
-  await openTab('Settings');
-  return app;
-}
+import { changeAppState, pressButton, pressControl, renderApp } from '../renderApp';
+import { renderSettings } from '../renderTabs';
 
 describe('units', () => {
   async function changeFreeT4Unit() {

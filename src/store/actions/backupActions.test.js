@@ -1,7 +1,8 @@
 import { buildScenario } from '../../../dev/scenarios/loadScenario';
 import { toInstant } from '../../../test/builders';
 import { buildDoseEvent } from '../../../test/eventBuilders';
-import { getFireAt, launchStore, relaunchStore, silenceErrorLog } from '../../../test/launchStore';
+import { getFireAt, launchStore, relaunchStore } from '../../../test/launchStore';
+import { silenceErrorLog } from '../../../test/silenceErrorLog';
 import { BACKUP_DATA, BACKUP_TEXT, readDataAfterRelaunch } from '../../../test/storedData';
 import { getDoseLog } from '../../domain/doseLogs';
 import { createRepository } from '../../storage/createRepository';

@@ -1,10 +1,6 @@
 import { setLocalTime, toInstant } from '../../../test/builders';
-import {
-  createTestServices,
-  launchStore,
-  relaunchStore,
-  silenceErrorLog,
-} from '../../../test/launchStore';
+import { createTestServices, launchStore, relaunchStore } from '../../../test/launchStore';
+import { silenceErrorLog } from '../../../test/silenceErrorLog';
 import { isProActive } from '../../domain/entitlement';
 import { ENTITLEMENT_KEY, MANIFEST_KEY } from '../../storage/keys';
 import { getCurrentInstant } from '../../utils/clock';

@@ -1,6 +1,13 @@
-import { buildData, buildDoseLog, listDates, toInstant } from '../../../test/builders';
+import {
+  buildData,
+  buildDoseLog,
+  listDates,
+  setLocalTime,
+  toInstant,
+} from '../../../test/builders';
 import { buildDoseEvent, buildSymptomEvent } from '../../../test/eventBuilders';
-import { getFireAt, launchStore, silenceErrorLog } from '../../../test/launchStore';
+import { getFireAt, launchStore } from '../../../test/launchStore';
+import { silenceErrorLog } from '../../../test/silenceErrorLog';
 import { SYMPTOM_CODES } from '../../constants/symptoms';
 import { getSymptomCodes } from '../../domain/symptomLogs';
 
@@ -45,7 +52,7 @@ describe('after an undo at 07:10', () => {
   async function mergeAfterUndo(event) {
     const app = await launchAndMerge([WATCH_EVENT]);
     await app.actions.deleteDose('2027-01-11');
-    jest.setSystemTime(new Date('2027-01-11T07:21'));
+    setLocalTime('2027-01-11T07:21');
     await mergeOnForeground(app, [event]);
     return listDoseLogs(app);
   }

@@ -1,10 +1,9 @@
-import { buildData, buildDoseLog, listDates } from '../../../test/builders';
-import { launchStore, relaunchStore, silenceErrorLog } from '../../../test/launchStore';
+import { buildData, buildDoseLogs } from '../../../test/builders';
+import { launchStore, relaunchStore } from '../../../test/launchStore';
+import { silenceErrorLog } from '../../../test/silenceErrorLog';
 
 function launchWithSixDayStreak(options) {
-  const doseLogs = listDates('2027-01-05', '2027-01-10').map((date) =>
-    buildDoseLog(`${date}T07:00`),
-  );
+  const doseLogs = buildDoseLogs('2027-01-05', '2027-01-10');
   return launchStore({ data: buildData({ doseLogs }), ...options });
 }
 

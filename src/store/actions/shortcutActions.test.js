@@ -1,11 +1,7 @@
 import { createFakeLocale } from '../../../dev/locale.fake';
 import { setLocalTime } from '../../../test/builders';
-import {
-  createTestServices,
-  launchStore,
-  relaunchStore,
-  silenceErrorLog,
-} from '../../../test/launchStore';
+import { createTestServices, launchStore, relaunchStore } from '../../../test/launchStore';
+import { silenceErrorLog } from '../../../test/silenceErrorLog';
 import { createAppStore } from '../createAppStore';
 import { getTopModal } from '../selectors';
 

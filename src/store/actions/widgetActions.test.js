@@ -1,5 +1,6 @@
 import { buildData, buildDoseLog, toInstant } from '../../../test/builders';
-import { createTestServices, silenceErrorLog } from '../../../test/launchStore';
+import { createTestServices } from '../../../test/launchStore';
+import { silenceErrorLog } from '../../../test/silenceErrorLog';
 import { MANIFEST_KEY } from '../../storage/keys';
 import { createAppStore } from '../createAppStore';
 

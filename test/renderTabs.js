@@ -7,3 +7,9 @@ export async function renderHistory(entries, options) {
   await openTab('History');
   return app;
 }
+
+export async function renderSettings(options) {
+  const app = await renderApp(options);
+  await openTab('Settings');
+  return app;
+}
