@@ -196,10 +196,17 @@ test.each([
 ])('Swift has the colours of the %s theme', (appearance, theme) => {
   const pattern = new RegExp(`let (\\w+) = makeColor\\(.*${appearance}: 0x(\\w+)`, 'g');
   const matches = [...getTypeBody('Theme').matchAll(pattern)];
-  const { primary, onPrimary, surface, surfaceTint, text, textMuted, chip, band, onHero } = theme;
 
   expect(Object.fromEntries(matches.map(([, name, hex]) => [name, `#${hex}`]))).toEqual({
-    ...{ primary, onPrimary, surface, surfaceTint, text, textMuted, chip, band, onHero },
+    primary: theme.primary,
+    onPrimary: theme.onPrimary,
+    surface: theme.surface,
+    surfaceTint: theme.surfaceTint,
+    text: theme.text,
+    textMuted: theme.textMuted,
+    chip: theme.chip,
+    band: theme.band,
+    onHero: theme.onHero,
     heroStart: theme.heroGradient[0],
     heroEnd: theme.heroGradient[1],
     coffeeForeground: theme[GAPS.coffee.tone].foreground,

@@ -13,7 +13,6 @@ const CLOSE_CHANGES = [
 ];
 
 function buildTshResult([date, value, comparator = null]) {
-  const referenceRange = { refLow: null, refHigh: null };
   const createdAt = `${date}T12:00:00.000Z`;
   return {
     id: crypto.randomUUID(),
@@ -24,7 +23,8 @@ function buildTshResult([date, value, comparator = null]) {
     value,
     comparator,
     createdAt,
-    ...referenceRange,
+    refLow: null,
+    refHigh: null,
   };
 }
 

@@ -49,6 +49,7 @@ export function getLocalInstant(date, time) {
 
 /** Minutes east of UTC in the device's zone at `instant`: 120 for Berlin in summer. */
 export function getUtcOffsetMin(instant) {
+  // Unary minus would return -0 in UTC.
   return 0 - new Date(instant).getTimezoneOffset();
 }
 

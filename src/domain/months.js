@@ -45,7 +45,8 @@ export function findLatestEntry(months, listName) {
 
 /** Entries dated from `startDate` through `endDate`, oldest first. */
 export function listEntries(months, listName, { startDate, endDate }) {
-  const [startKey, endKey] = [getMonthKey(startDate), getMonthKey(endDate)];
+  const startKey = getMonthKey(startDate);
+  const endKey = getMonthKey(endDate);
   const monthEntries = Object.keys(months)
     .filter((monthKey) => monthKey >= startKey && monthKey <= endKey)
     .sort()

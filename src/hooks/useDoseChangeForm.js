@@ -44,11 +44,8 @@ export function useDoseChangeForm({ doseChange, initialDate, onSubmit }) {
   });
 
   const inputValues = useWatch({ control: form.control });
-  const { fromMcg, toMcg } = parseFields(
-    inputValues,
-    parsers,
-    locale.decimalSeparator,
-  ).parsedValues;
+  const { parsedValues } = parseFields(inputValues, parsers, locale.decimalSeparator);
+  const { fromMcg, toMcg } = parsedValues;
   const nextData = toMcg && upsertDoseChange(data, { id, date: inputValues.date, toMcg });
   const isAmountUnchanged = toMcg !== undefined && toMcg === fromMcg;
 

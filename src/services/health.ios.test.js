@@ -21,7 +21,8 @@ function buildQuantitySample(quantityType, quantity, unit, localTime) {
 }
 
 function buildSleepSample(stage, startTime, endTime) {
-  const [startDate, endDate] = [new Date(startTime), new Date(endTime)];
+  const startDate = new Date(startTime);
+  const endDate = new Date(endTime);
   return { categoryType: SLEEP_ID, value: SLEEP_VALUES[stage], startDate, endDate };
 }
 

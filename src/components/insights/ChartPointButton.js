@@ -15,7 +15,8 @@ export function ChartPointButton({ point, isSelected, onPressAt }) {
   const { primary } = useTheme();
   const touchStartRef = useRef({});
   const { labResult } = point;
-  const [left, top] = [point.x - TARGET_RADIUS, point.y - TARGET_RADIUS];
+  const left = point.x - TARGET_RADIUS;
+  const top = point.y - TARGET_RADIUS;
 
   function recordTouchStart({ nativeEvent: { locationX, locationY } }) {
     touchStartRef.current = { locationX, locationY };

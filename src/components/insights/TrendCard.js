@@ -21,6 +21,7 @@ export function TrendCard({ tshResults, today }) {
   const { openModal } = useActions();
   const doseChanges = useAppState((state) => state.doseChanges);
   const tshBand = useAppState(useShallow(selectTshBand));
+  // undefined selects the default range; null is the yearCount of the whole history.
   const [selectedYearCount, setSelectedYearCount] = useState();
 
   const ranges = useMemo(

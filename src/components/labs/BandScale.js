@@ -22,7 +22,8 @@ export function BandScale({ labResult, isOnHero }) {
   const { formatNumber } = useFormatter();
   const settings = useSettings();
   const colors = getScaleColors(useTheme(), isOnHero);
-  const [low, high] = [formatNumber(settings.tshLow), formatNumber(settings.tshHigh)];
+  const low = formatNumber(settings.tshLow);
+  const high = formatNumber(settings.tshHigh);
   const labelProps = {
     variant: 'small',
     color: isOnHero ? 'onHero' : 'textMuted',

@@ -26,7 +26,8 @@ function listRoundValues(mantissa, min, max) {
 
 /** The values to label: the band's limits, then powers of ten, then 5s and 2s where they fit. */
 export function selectValueTicks(valueScale, bandLimits, { plotHeight, fontSize }) {
-  const [min, max] = [valueScale.invert(plotHeight), valueScale.invert(fontSize)];
+  const min = valueScale.invert(plotHeight);
+  const max = valueScale.invert(fontSize);
   const ticks = [];
 
   function addTicks(values, spacingEm) {

@@ -3,20 +3,23 @@ import { getEntriesInRange } from '../../domain/exportRange';
 import { getObservedRange } from '../../domain/symptomDays';
 import { sortByFields } from '../../utils/sortByFields';
 
+function createEmptyDay(date) {
+  return {
+    date,
+    isObserved: false,
+    doseLogs: [],
+    mealMarks: [],
+    symptomLogs: [],
+    labResults: [],
+    doseChanges: [],
+  };
+}
+
 function listLogDays(state, range) {
   const daysByDate = new Map();
 
   function ensureDay(date) {
-    if (!daysByDate.has(date)) {
-      const lists = {
-        doseLogs: [],
-        mealMarks: [],
-        symptomLogs: [],
-        labResults: [],
-        doseChanges: [],
-      };
-      daysByDate.set(date, { date, isObserved: false, ...lists });
-    }
+    if (!daysByDate.has(date)) daysByDate.set(date, createEmptyDay(date));
     return daysByDate.get(date);
   }
 

@@ -15,9 +15,10 @@ function toKebabCase(name) {
 }
 
 function renderShape({ tag, attributes, text, isBold }) {
-  const attributeList = Object.entries(
-    isBold ? { ...attributes, fontWeight: 'bold' } : attributes,
-  ).map(([name, value]) => html` ${toKebabCase(name)}="${value}"`);
+  const allAttributes = isBold ? { ...attributes, fontWeight: 'bold' } : attributes;
+  const attributeList = Object.entries(allAttributes).map(
+    ([name, value]) => html` ${toKebabCase(name)}="${value}"`,
+  );
   return html`<${tag} ${attributeList}>${text}</${tag}>`;
 }
 

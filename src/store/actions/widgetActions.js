@@ -18,7 +18,8 @@ async function markDoseFromWidget(context) {
     markDoseTaken(context, { source: 'widget' }),
   );
   // Only a new mark starts a sync, and a widget that offered a repeat is out of date too.
-  await (result?.isNew ? waitUntilIdle(context) : syncDevice(context));
+  if (result?.isNew) await waitUntilIdle(context);
+  else await syncDevice(context);
   if (!result && context.getState().status === 'ready') {
     await publishFailure(context, 'writeFailed');
   }
@@ -31,6 +32,7 @@ async function markDoseFromWidget(context) {
 export async function applyWidgetRequest(context, { type }) {
   await loadOrRetry(context);
   const shouldMark = type === 'markDose' && context.getState().status === 'ready';
-  await (shouldMark ? markDoseFromWidget(context) : syncDevice(context));
+  if (shouldMark) await markDoseFromWidget(context);
+  else await syncDevice(context);
   if (context.getState().status === 'recovery') await publishFailure(context, 'readFailed');
 }
