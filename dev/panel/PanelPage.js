@@ -15,7 +15,7 @@ export function shouldShowPanel() {
   return window.parent === window && (isRequested || window.innerWidth >= MIN_PANEL_WIDTH);
 }
 
-/** Called in the app's frame; hands its services to the page around it. */
+/** Called in the app's frame; passes its services to the parent window. */
 export function connectToPanel(services) {
   window.parent.devServices = services;
   window.parent.dispatchEvent(new Event(CONNECT_EVENT));

@@ -2,7 +2,7 @@ const fs = require('node:fs');
 const { test, expect } = require('../support/fixtures');
 const { pickBackupFile } = require('../support/pickBackupFile');
 
-test('a saved backup brings the log back after Delete all data', async ({ app, page }) => {
+test('a saved backup restores the log after Delete all data', async ({ app, page }) => {
   await app.launchScenario('six-months');
   await app.pressButton('Mark taken');
   await app.openTab('Settings');

@@ -1,6 +1,6 @@
 const { test, expect } = require('../support/fixtures');
 
-test('labs: four results of one report are entered in one sheet and survive a restart', async ({
+test('four results of one report are entered in one sheet and survive a restart', async ({
   app,
   page,
 }) => {
@@ -33,7 +33,7 @@ test('labs: four results of one report are entered in one sheet and survive a re
   }
 });
 
-test('dose changes: a new dose applies to the next mark', async ({ app, page }) => {
+test('a new dose applies to the next mark', async ({ app, page }) => {
   await app.launchScenario('morning');
   await app.pressButton('Dose changes');
   await app.pressButton('Add dose change');

@@ -7,6 +7,6 @@ test.each(['DELETE', 'DELETE ', 'Delete', ' delete'])(
   },
 );
 
-test.each(['', 'DELET', 'DELETED', 'DE LETE'])('parseDeleteConfirmation refuses %j', (text) => {
+test.each(['', 'DELET', 'DELETED', 'DE LETE'])('parseDeleteConfirmation rejects %j', (text) => {
   expect(() => parseDeleteConfirmation(text)).toThrow('backup.deleteAll.mismatch');
 });

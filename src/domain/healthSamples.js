@@ -11,7 +11,7 @@ import { addMinutes, getCalendarDate, getMinuteDifference, MINUTES_PER_DAY } fro
  * @typedef {object} Health The service over HealthKit or Health Connect.
  * @property {'appleHealth' | 'healthConnect'} providerId
  * @property {() => Promise<'unavailable' | 'undetermined' | 'denied' | 'granted'>} getPermission
- *   HealthKit hides a refusal: it reads as `granted` with no samples.
+ *   HealthKit hides a denial: it reads as `granted` with no samples.
  * @property {() => Promise<void>} requestPermission Shows the system prompt.
  * @property {() => Promise<HealthSample[]>} readLatestSamples At most one of each type. Empty
  *   unless the permission is `granted`.

@@ -3,7 +3,7 @@ export function hasTshBand({ tshLow, tshHigh }) {
 }
 
 /**
- * Places a TSH result against the user's band, edges included.
+ * Compares a TSH result with the user's band, whose limits are inclusive.
  * @returns {'below' | 'in' | 'above' | 'noBand' | null} null when a comparator leaves it unknown.
  */
 export function compareTshToBand({ value, comparator }, { tshLow, tshHigh }) {

@@ -11,7 +11,7 @@ test.each([
   ['<', 0.1, 0.05, 0.5, null],
   ['>', 2, 0.5, 2.5, null],
 ])(
-  'compareTshToBand places %p %p against %p–%p as %p',
+  'compareTshToBand classifies %p %p against %p–%p as %p',
   (comparator, value, tshLow, tshHigh, expected) => {
     expect(compareTshToBand({ comparator, value }, { tshLow, tshHigh })).toBe(expected);
   },

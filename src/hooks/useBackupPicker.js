@@ -2,7 +2,7 @@ import { useActions } from '../context/AppContext';
 import { useAsyncAction } from './useAsyncAction';
 
 /**
- * Picks a file, then opens the restore confirmation or the cause of the file's refusal.
+ * Picks a file, then opens the restore confirmation or its validation error.
  * @param {() => void} [onPicked] Runs before that modal opens, unless the picker is cancelled.
  * @returns The press handler and whether it is running.
  */

@@ -5,7 +5,7 @@ import { getWallClock, splitDuration } from '../domain/dates';
 import { getDatePatterns } from './datePatterns';
 import { i18n } from '.';
 
-/** The one place where values become text, for screens, notifications, widgets and the report. */
+/** Formats values in `locale` for screens, notifications, widgets and the report. */
 export function createFormatter(locale) {
   const t = i18n.getFixedT(locale.language);
   const datePatterns = getDatePatterns(locale);

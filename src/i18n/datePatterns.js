@@ -1,4 +1,4 @@
-// dayjs patterns. A style with a `…WithYear` twin switches to it outside the current year.
+// dayjs patterns. A style with a `…WithYear` variant switches to it outside the current year.
 
 const COMMON_PATTERNS = {
   month: 'MMMM',

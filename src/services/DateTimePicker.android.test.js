@@ -37,7 +37,7 @@ test('DateTimePicker opens the dialog on mount', () => {
   });
 });
 
-test('DateTimePicker leaves the first frame to a Modal that mounts with it', () => {
+test('DateTimePicker opens no dialog in the first frame', () => {
   render(<DateTimePicker mode="time" value="07:00" />);
 
   jest.advanceTimersByTime(17);

@@ -29,7 +29,7 @@ test.each([
   ['mailto:info@example.org', false],
   ['intent://open?url=https://example.org/', false],
   ['about:blank', false],
-])('WebView answers a navigation to %s with %s', (url, expected) => {
+])('WebView allows a navigation to %s: %s', (url, expected) => {
   const { nativeProps } = renderWebView();
 
   expect(nativeProps.onShouldStartLoadWithRequest({ url, isTopFrame: true })).toBe(expected);

@@ -69,13 +69,13 @@ async function getEntitlement() {
   return mapToEntitlement(await storeModule.getCurrentEntitlements());
 }
 
-async function purchase(planId) {
+async function purchasePlan(planId) {
   const { status, transaction } = await storeModule.purchaseProduct(PRODUCT_IDS[planId]);
   if (status !== 'completed') throw new BillingError(status);
   return mapToEntitlement([transaction, ...(await storeModule.getCurrentEntitlements())]);
 }
 
-async function restore() {
+async function restorePurchases() {
   const { status } = await storeModule.syncTransactions();
   if (status !== 'completed') throw new BillingError(status);
   return getEntitlement();
@@ -91,8 +91,8 @@ export const billing = {
   isAvailable: true,
   getPlans,
   getEntitlement,
-  purchase,
-  restore,
+  purchase: purchasePlan,
+  restore: restorePurchases,
   manageSubscription: () => storeModule.showManageSubscriptions(),
   subscribeToChanges,
 };

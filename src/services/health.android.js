@@ -3,7 +3,7 @@ import * as HealthConnect from 'react-native-health-connect';
 import { createHealthSample, findLatestSleep, getQueryStartInstant } from '../domain/healthSamples';
 import { getCurrentInstant } from '../utils/clock';
 
-// Health Connect reports only grants, so this flag tells a refusal from a prompt never shown.
+// Health Connect reports only grants, so this flag distinguishes a denial from no prompt.
 const PERMISSION_REQUESTED_KEY = 'levowing:healthPermissionRequested';
 const SECONDS_PER_MINUTE = 60;
 

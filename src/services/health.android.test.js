@@ -118,7 +118,7 @@ describe('readLatestSamples', () => {
     expect(samples.map(({ type }) => type)).toEqual(['weight', 'restingHR']);
   });
 
-  test('is empty for empty replies', async () => {
+  test('is empty for empty responses', async () => {
     HealthConnect.readRecords.mockResolvedValue({ records: [] });
     expect(await health.readLatestSamples()).toEqual([]);
   });

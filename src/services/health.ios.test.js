@@ -68,7 +68,7 @@ describe('readLatestSamples', () => {
     expect(nativeModule.queryCategorySamples).not.toHaveBeenCalled();
   });
 
-  test('is empty for the empty replies that follow a refusal', async () => {
+  test('is empty for the empty responses that follow a denial', async () => {
     expect(await health.readLatestSamples()).toEqual([]);
   });
 

@@ -11,7 +11,7 @@ import { buildWidgetView } from '../widgets/buildWidgetView';
  *
  * @typedef {object} Widgets
  * @property {(snapshot: object) => Promise<void>} publishSnapshot Redraws every placed widget from
- *   the result of `buildSnapshot`. The answer to a failed request also has `failure`, either
+ *   the result of `buildSnapshot`. The snapshot after a failed request also has `failure`, either
  *   'readFailed' or 'writeFailed'.
  * @property {(listener: (request: WidgetRequest) => Promise<void>) => void} subscribeToRequests
  *   Only Android sends requests. Call it while the bundle is evaluated: a request can start the

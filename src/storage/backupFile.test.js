@@ -38,7 +38,7 @@ describe('readBackup', () => {
     ['a CSV report', '\uFEFFtype,date\r\ndose,2027-01-11', 'otherApp'],
     ['a PDF report', '%PDF-1.7', 'otherApp'],
     ['a newer version with another layout', '{"app":"Levowing","schemaVersion":2}', 'newerVersion'],
-  ])('refuses %s', async (_, text, reason) => {
+  ])('rejects %s', async (_, text, reason) => {
     await expect(readBackupText(text)).rejects.toMatchObject({ reason });
   });
 
@@ -62,13 +62,13 @@ describe('readBackup', () => {
     expect((await readBackupText(BACKUP_TEXT, 50_000_000)).data).toEqual(BACKUP_DATA);
   });
 
-  test('refuses a file over 50 MB without reading it', async () => {
+  test('rejects a file over 50 MB without reading it', async () => {
     const file = { sizeBytes: 50_000_001, readText: jest.fn() };
     await expect(readBackup(file)).rejects.toMatchObject({ reason: 'fileTooLarge' });
     expect(file.readText).not.toHaveBeenCalled();
   });
 
-  test('refuses a file that cannot be read as text', async () => {
+  test('rejects a file that cannot be read as text', async () => {
     const file = { sizeBytes: 10, readText: () => Promise.reject(new Error('Unknown encoding')) };
     await expect(readBackup(file)).rejects.toMatchObject({ reason: 'readFailed' });
   });

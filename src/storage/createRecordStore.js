@@ -49,9 +49,9 @@ export function createRecordStore({ storage, createId }) {
 
   // Until the next launch, iOS omits a key whose file it failed to read. Opening without that key
   // would show its record as empty, and the next write would overwrite it.
-  function assertNoLostKey(dataKeys) {
-    const lostKey = unreadKeys.find((key) => !dataKeys.includes(key));
-    if (lostKey) throw new Error(`Key ${lostKey} is missing after a failed read`);
+  function assertNoMissingKey(dataKeys) {
+    const missingKey = unreadKeys.find((key) => !dataKeys.includes(key));
+    if (missingKey) throw new Error(`Key ${missingKey} is missing after a failed read`);
   }
 
   // After a failed setItem, iOS keeps the value in memory and stores it with the next write.
@@ -87,7 +87,7 @@ export function createRecordStore({ storage, createId }) {
   /** Reads the manifest and the journal, writes nothing, and returns the record names. */
   async function openRecords() {
     const dataKeys = await listDataKeys();
-    assertNoLostKey(dataKeys);
+    assertNoMissingKey(dataKeys);
     const manifestText = await storage.getItem(MANIFEST_KEY);
     if (manifestText === null && dataKeys.length === 0) return [];
 

@@ -68,7 +68,7 @@ test('replaceRecords removes the text of the replaced records', async () => {
   expect([...storage.entries.keys()]).toEqual(['levowing:manifest']);
 });
 
-test('writeRecords refuses a record that Android could not read back', async () => {
+test('writeRecords rejects a record that Android could not read back', async () => {
   const { recordStore } = await createFilledStore();
   await expect(recordStore.writeRecords([['first', 'µ'.repeat(1_000_000)]])).rejects.toThrow(
     'has 2000000 bytes',

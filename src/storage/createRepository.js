@@ -6,7 +6,7 @@ import { profileSchema } from './profileSchema';
 
 const PROFILE_FIELDS = Object.keys(profileSchema.entries);
 
-// Both serializers validate, so the app never writes what it would refuse to read.
+// Both serializers validate, so the app never writes a record that a read would reject.
 function serializeProfile(data) {
   return [PROFILE_RECORD, JSON.stringify(validateRecord(profileSchema, data, PROFILE_RECORD))];
 }

@@ -6,13 +6,13 @@ function findKey({ entries }, suffix) {
   return [...entries.keys()].find((key) => key.endsWith(suffix));
 }
 
-async function launchWithDamage(keySuffix, getDamagedText) {
+async function launchWithCorruptRecord(keySuffix, getCorruptText) {
   const services = await createTestServices({ data: buildScenario('six-months') });
   const { entries } = services.storage;
   const key = findKey(services.storage, keySuffix);
-  const damagedText = getDamagedText(entries.get(key));
-  if (damagedText === null) entries.delete(key);
-  else entries.set(key, damagedText);
+  const corruptText = getCorruptText(entries.get(key));
+  if (corruptText === null) entries.delete(key);
+  else entries.set(key, corruptText);
   return relaunchStore(services);
 }
 
@@ -39,21 +39,21 @@ describe.each([
   ['a missing profile', 'profile', () => null, 'invalidData'],
   ['a missing manifest', 'manifest', () => null, 'invalidData'],
   ['a newer schemaVersion', 'manifest', () => '{"schemaVersion":2}', 'newerVersion'],
-])('%s', (_, keySuffix, getDamagedText, recoveryReason) => {
+])('%s', (_, keySuffix, getCorruptText, recoveryReason) => {
   test('opens recovery', async () => {
-    const { getState } = await launchWithDamage(keySuffix, getDamagedText);
+    const { getState } = await launchWithCorruptRecord(keySuffix, getCorruptText);
     expect(getState()).toMatchObject({ status: 'recovery', recoveryReason });
   });
 
   test('blocks every write', async () => {
-    const { actions, services } = await launchWithDamage(keySuffix, getDamagedText);
+    const { actions, services } = await launchWithCorruptRecord(keySuffix, getCorruptText);
     await expect(actions.markDoseTaken()).rejects.toThrow('expected ready');
     expect(services.storage.writtenKeys).toEqual([]);
   });
 });
 
-test('a damaged older month opens recovery when it is read', async () => {
-  const { actions, getState } = await launchWithDamage('month:2026-11', () => '{');
+test('a corrupt older month opens recovery when it is read', async () => {
+  const { actions, getState } = await launchWithCorruptRecord('month:2026-11', () => '{');
   await actions.loadOlderMonths();
   expect(getState().status).toBe('recovery');
 });
@@ -65,8 +65,8 @@ test('a failed read leaves the scheduled reminders in place', async () => {
   expect(services.notifier.getScheduledItems()).toHaveLength(51);
 });
 
-test('shareRawData shares a damaged record unchanged', async () => {
-  const { actions, services } = await launchWithDamage('profile', () => '{"settings":');
+test('shareRawData shares a corrupt record unchanged', async () => {
+  const { actions, services } = await launchWithCorruptRecord('profile', () => '{"settings":');
   await actions.shareRawData();
   const rawData = JSON.parse(services.files.sharedFiles[0].text);
   expect(rawData[findKey(services.storage, 'profile')]).toBe('{"settings":');

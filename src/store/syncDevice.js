@@ -31,7 +31,7 @@ async function publishSnapshot({ getState, services }) {
 }
 
 /**
- * Brings everything outside the app in line with the state. It never rejects: the write that
+ * Syncs notifications, widgets and the watch with the state. It never rejects: the write that
  * triggered it is already stored, and the next sync retries.
  */
 export function syncDevice(context) {

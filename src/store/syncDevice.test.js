@@ -88,7 +88,7 @@ test('permission granted outside the app builds the plan on foreground', async (
   expect(await getFireAt(app, REMINDER_ID)).toBe(toInstant('2027-01-11T07:00'));
 });
 
-test('a notifier that never answers does not block later writes', async () => {
+test('a notifier call that never resolves does not block later writes', async () => {
   const { actions, services, getState } = await launchStore();
   jest.spyOn(services.notifier, 'getScheduledIds').mockReturnValue(new Promise(() => {}));
   await actions.markDoseTaken();

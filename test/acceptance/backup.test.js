@@ -28,7 +28,7 @@ describe('backup', () => {
     expect(JSON.parse(services.files.sharedFiles[0].text)).toMatchObject(BACKUP_DATA);
   });
 
-  test('a failed share says so', async () => {
+  test('a failed share shows an error', async () => {
     const { services } = await renderApp();
     jest.spyOn(services.files, 'shareText').mockRejectedValue(new Error('Simulated full disk'));
     await openTab('Settings');
@@ -58,13 +58,13 @@ describe('restore', () => {
     expect(getState()).toMatchObject(BACKUP_DATA);
   });
 
-  test('changes nothing when the question is closed', async () => {
+  test('changes nothing when the confirmation is closed', async () => {
     const { getState } = await pickFileInSettings({ text: BACKUP_TEXT });
     await pressButton('Close');
     expect(getState().settings.currentDoseMcg).toBe(75);
   });
 
-  test('says so when the write fails', async () => {
+  test('shows an error when the write fails', async () => {
     const { services } = await pickFileInSettings({ text: BACKUP_TEXT });
     services.storage.failAfterWrites(2);
     await pressButton('Replace and restore');
@@ -94,7 +94,7 @@ describe('restore', () => {
     ['from a newer version', { text: '{"app":"Levowing","schemaVersion":2}' }],
     ['over 50 MB', { text: BACKUP_TEXT, sizeBytes: 60_000_000 }],
     ['Lab results › Entry 2 › value', { text: BACKUP_TEXT.replace(':4.69', ':-4.69') }],
-  ])('refuses a file with the message "%s"', async (message, file) => {
+  ])('rejects a file with the message "%s"', async (message, file) => {
     await pickFileInSettings(file);
     expect(screen.getByText(message, { exact: false })).toBeOnTheScreen();
   });
@@ -102,7 +102,7 @@ describe('restore', () => {
   test.each([
     ['a valid file', BACKUP_TEXT, /^Restore this backup/],
     ['another invalid file', '{', /cut off or damaged/],
-  ])('replaces a refusal with the result for %s', async (_, text, expectedText) => {
+  ])('replaces the error sheet with the result for %s', async (_, text, expectedText) => {
     const { services, getState } = await pickFileInSettings({ text: '' });
     services.files.setNextPick({ text });
     await pressButton('Choose another file');
@@ -146,7 +146,7 @@ describe('Delete all data', () => {
     expect(getState()).toMatchObject(BACKUP_DATA);
   });
 
-  test('keeps the data and says so when the write fails', async () => {
+  test('keeps the data and shows an error when the write fails', async () => {
     const { services, getState } = await openDeleteSheet();
     services.storage.failAfterWrites(0);
     await submitConfirmation('DELETE');

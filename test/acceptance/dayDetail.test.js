@@ -71,7 +71,7 @@ describe('backdating a dose', () => {
     expect(screen.queryByText(/Add the dose/)).toBeNull();
   });
 
-  test('refuses a future time', async () => {
+  test('rejects a future time', async () => {
     await renderHistory({ doseLogs });
     await openDoseForm(/^11 January/);
     await pickDoseTime('06:31');
@@ -101,7 +101,7 @@ describe('editing a dose', () => {
     expect(screen.getByLabelText('Saturday 9 January, 112.5 µg at 08:15')).toBeOnTheScreen();
   });
 
-  test('refuses an amount out of range', async () => {
+  test('rejects an amount out of range', async () => {
     await renderDoseForm();
     await saveAmount('880');
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a dose from 1 to 500 µg.');

@@ -50,7 +50,7 @@ describe('morning mode', () => {
     );
   });
 
-  test('a failed write says so and leaves the dose unmarked', async () => {
+  test('a failed write shows an error and leaves the dose unmarked', async () => {
     silenceErrorLog();
     await renderApp({ deviceState: { storageFailure: 'write' } });
     await pressButton(/Mark taken/);
@@ -66,7 +66,7 @@ describe('morning mode', () => {
     expect(screen.getByLabelText('Coffee, 22 minutes left, ends 07:32')).toBeOnTheScreen();
   });
 
-  test('Change time refuses a future time', async () => {
+  test('Change time rejects a future time', async () => {
     await renderTakenDose();
     await pressButton('Change time');
     await pickValue('07:11');

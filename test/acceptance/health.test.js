@@ -25,7 +25,7 @@ describe('the health strip', () => {
     expect(services.storage.writtenKeys).toEqual([]);
   });
 
-  test('is hidden after a refusal', async () => {
+  test('is hidden after a denial', async () => {
     await renderApp({ deviceState: { healthPromptAnswer: 'denied' } });
     await pressButton(/^Connect Apple Health/);
     expect(screen.queryByText(/Apple Health/)).toBeNull();
@@ -77,7 +77,7 @@ describe('the Settings row', () => {
     expect(screen.getByText('68.4 kg')).toBeOnTheScreen();
   });
 
-  test('opens the system page after a refusal', async () => {
+  test('opens the system page after a denial', async () => {
     const { services } = await renderSettings({ deviceState: { healthPermission: 'denied' } });
     await pressButton(/^Apple Health, Access is off/);
     expect(services.deviceState.getState().openedSystemPage).toBe('healthSettings');

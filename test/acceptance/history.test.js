@@ -147,7 +147,7 @@ describe('the date jump', () => {
     expect(listRowLabels()).toContain('Monday 11 January, Not marked yet');
   });
 
-  test('refuses a future date', async () => {
+  test('rejects a future date', async () => {
     await renderHistory({ doseLogs });
     await jumpToDate('2027-01-12');
     expect(screen.getByRole('alert')).toHaveTextContent('Choose a date between 1900 and today.');

@@ -69,7 +69,7 @@ test.each([
   expect(screen.getByLabelText('Value')).toHaveDisplayValue(text);
 });
 
-test('a failed write says so and keeps the input', async () => {
+test('a failed write shows an error and keeps the input', async () => {
   silenceErrorLog();
   const app = await openForm();
   app.services.deviceState.setState({ storageFailure: 'write' });
@@ -86,7 +86,7 @@ test('a double tap saves one result', async () => {
   expect(app.getState().labResults).toHaveLength(1);
 });
 
-test('closing with a typed value asks first', async () => {
+test('closing with a typed value opens a confirmation', async () => {
   await openForm();
   await typeText('Value', '3.1');
   await pressButton('Close');
@@ -107,7 +107,7 @@ describe('Save and add another', () => {
     ]);
   });
 
-  test('leaves a form that closes without a question', async () => {
+  test('leaves a form that closes without a confirmation', async () => {
     const app = await openForm();
     await saveValue('3.1', 'Save and add another');
     await pressButton('Close');

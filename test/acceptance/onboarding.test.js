@@ -25,7 +25,7 @@ test('check 1: a fresh install ends on an untaken dose and an empty History', as
   expect(screen.getByText('Nothing logged yet.')).toBeOnTheScreen();
 });
 
-test('refusing the notification prompt still leads to Today', async () => {
+test('denying the notification permission still opens Today', async () => {
   await openNotificationsStep({ deviceState: { notificationPromptAnswer: 'denied' } });
   await pressButton('Allow notifications');
   expect(screen.getByText('Mark taken')).toBeOnTheScreen();
@@ -57,7 +57,7 @@ test('bedtime mode asks for the meal gap instead of the morning gaps', async () 
   expect(screen.getByLabelText(/, minutes$/)).toHaveDisplayValue('180');
 });
 
-test('a failed write says so and stays on the last step', async () => {
+test('a failed write shows an error and stays on the last step', async () => {
   silenceErrorLog();
   await openNotificationsStep({ deviceState: { storageFailure: 'write' } });
   await pressButton('Not now');

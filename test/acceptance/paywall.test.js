@@ -84,7 +84,7 @@ describe('plans', () => {
     expect(screen.getAllByRole('radio')).toHaveLength(3);
   });
 
-  test('a platform without a store says so', async () => {
+  test('a platform without a store shows the unavailable notice', async () => {
     await openPaywall({ billing: unavailableBilling });
     expect(screen.getByText('The store isn’t available')).toBeOnTheScreen();
   });

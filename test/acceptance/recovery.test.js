@@ -22,7 +22,7 @@ test('a retry that succeeds opens Today', async () => {
   expect(screen.getByText('Mark taken')).toBeOnTheScreen();
 });
 
-test('a retry that fails says so', async () => {
+test('a retry that fails shows an error', async () => {
   await renderApp(READ_FAILURE);
   await pressButton('Try again');
   expect(screen.getByRole('alert')).toHaveTextContent(

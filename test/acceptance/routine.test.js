@@ -24,7 +24,7 @@ describe('notification permission', () => {
     expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
   });
 
-  test('when denied, Today promises no notice', async () => {
+  test('when denied, Today shows no nudge time', async () => {
     await renderApp(DENIED);
     await pressButton(/Mark taken/);
     expect(screen.queryByText(/Notice at/)).toBeNull();
@@ -120,7 +120,7 @@ describe('the in-app browser', () => {
     );
   });
 
-  test('says so when the page fails to load', async () => {
+  test('shows an error when the page fails to load', async () => {
     await openCoffeeSource();
     fireEvent(screen.getByTestId('webView'), 'error');
     expect(screen.getByText('Couldn’t load this page')).toBeOnTheScreen();

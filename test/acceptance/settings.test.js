@@ -80,7 +80,7 @@ describe('rating', () => {
     expect(services.deviceState.getState().openedSystemPage).toBe('storeListing');
   });
 
-  test('Rate says so when the store is unavailable', async () => {
+  test('Rate shows an error when the store is unavailable', async () => {
     await renderSettings({ review: { openStorePage: async () => false } });
     await pressButton('Rate Levowing');
     expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn’t open your app store/);

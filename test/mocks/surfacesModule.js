@@ -1,4 +1,4 @@
-// The JavaScript side of modules/levowing-surfaces. swiftContract.test.js holds it to the Swift.
+// The JavaScript side of modules/levowing-surfaces. swiftContract.test.js checks it against Swift.
 export const NATIVE_EVENT_NAMES = ['onEventQueued', 'onSearchItemOpened'];
 
 export const nativeFunctions = {

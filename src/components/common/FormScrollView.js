@@ -1,7 +1,7 @@
 import { createContext, useCallback, useContext, useRef } from 'react';
 import { ScrollView } from 'react-native';
 
-// Room for the label and input above a revealed view, and a small margin below it.
+// Space for the label and input above a revealed view, and a small margin below it.
 const TOP_CLEARANCE = 96;
 const BOTTOM_CLEARANCE = 12;
 

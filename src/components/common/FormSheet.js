@@ -5,7 +5,7 @@ import { Button } from './Button';
 import { Sheet } from './Sheet';
 
 /**
- * A Sheet for a `useParsedForm` form, with its Save button and the question before discarding.
+ * A Sheet for a `useParsedForm` form, with its Save button and the discard confirmation.
  * @param {{ label: string, title: string, message: string, onDelete: () => Promise }} [props.deletion]
  *   Adds a delete button that asks first and closes the sheet afterwards.
  */

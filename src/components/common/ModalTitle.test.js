@@ -1,6 +1,6 @@
 import { pressButton, renderApp, typeText } from '../../../test/renderApp';
 
-async function openDiscardQuestion() {
+async function openDiscardConfirmation() {
   const focusedTitles = [];
   const moveFocus = (view) => focusedTitles.push(view.props.children);
   await renderApp({ screenReader: { moveFocus } });
@@ -11,11 +11,14 @@ async function openDiscardQuestion() {
 }
 
 test('a modal above another one takes the focus', async () => {
-  expect(await openDiscardQuestion()).toEqual(['Add result', expect.stringMatching(/^Discard/)]);
+  expect(await openDiscardConfirmation()).toEqual([
+    'Add result',
+    expect.stringMatching(/^Discard/),
+  ]);
 });
 
 test('closing the top modal returns the focus to the one below', async () => {
-  const focusedTitles = await openDiscardQuestion();
+  const focusedTitles = await openDiscardConfirmation();
   await pressButton(/^Keep/);
   expect(focusedTitles.at(-1)).toBe('Add result');
 });

@@ -10,7 +10,7 @@ export function useScreenPadding() {
   return { paddingTop: 16, paddingHorizontal: SCREEN_MARGIN, paddingBottom };
 }
 
-/** A tab's background and top safe area, for a screen that brings its own list. */
+/** A tab's background and top safe area, for a screen that renders its own list. */
 export function ScreenFrame({ children }) {
   const { top } = useSafeAreaInsets();
   const { background } = useTheme();

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-/** The base of every control: a role, and the pressed and disabled looks. */
+/** The base of every control: a role, and the pressed and disabled styles. */
 export function Touchable({ role = 'button', disabled, style, ...props }) {
   return (
     <Pressable

@@ -4,14 +4,14 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useHealthProvider } from '../../hooks/useHealthProvider';
 import { ListRow } from '../common/ListRow';
 
-/** Shows the system's permission prompt and calls `onAnswered` when it closes. */
-export function HealthConnectionRow({ onAnswered }) {
+/** Shows the system's permission prompt and calls `onPromptClosed` when it closes. */
+export function HealthConnectionRow({ onPromptClosed }) {
   const { t } = useTranslation();
   const { health } = useServices();
   const { provider } = useHealthProvider();
   const [requestPermission, isRequesting] = useAsyncAction(async () => {
     await health.requestPermission();
-    await onAnswered();
+    await onPromptClosed();
   }, 'health.connectFailed');
   return (
     <ListRow

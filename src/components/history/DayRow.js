@@ -18,7 +18,7 @@ function formatDoseStatus(doseStatus, doseLog, { t, formatDoseLog }) {
   return doseLog ? formatDoseLog(doseLog) : t(`history.status.${doseStatus}`);
 }
 
-// Only the last meal bears on the dose; Day Detail lists them all.
+// Only the last meal affects the dose; Day Detail lists them all.
 function listBadges({ doseChange, labResults, mealMarks }, formatter) {
   const createBadge = (entryType, label) => ({ ...ENTRY_APPEARANCE[entryType], label });
   const lastMealMark = mealMarks.at(-1);

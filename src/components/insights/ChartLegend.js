@@ -3,7 +3,7 @@ import { useFormatter } from '../../context/AppContext';
 import { useTheme } from '../../hooks/useTheme';
 import { LegendItem } from '../common/LegendItem';
 
-/** Explains what the chart had no room to label itself. */
+/** Lists the band and the dose unit when `geometry` has no label for them. */
 export function ChartLegend({ geometry, tshBand }) {
   const { t, formatRange } = useFormatter();
   const { breakfast } = useTheme();

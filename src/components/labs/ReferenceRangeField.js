@@ -9,7 +9,7 @@ import { FormInput } from '../common/fields/FormInput';
 import { Text } from '../common/Text';
 import { formatLimitInputs } from './formatLimitInputs';
 
-/** The limits of a `useLabForm` form. While they equal an earlier result's range, it says so. */
+/** The limits of a `useLabForm` form, with a caption while they equal an earlier result's range. */
 export function ReferenceRangeField({ form, test, unit, labResultId }) {
   const { t } = useTranslation();
   const formatter = useFormatter();

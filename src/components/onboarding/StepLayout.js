@@ -11,7 +11,7 @@ import { Text } from '../common/Text';
 
 const STEP_NUMBERS = [1, 2, 3, 4];
 
-/** An onboarding question. Its back arrow and Android Back both call `onBack`. */
+/** An onboarding step. Its back arrow and Android Back both call `onBack`. */
 export function StepLayout({ stepNumber, title, onBack, footer, children }) {
   const { t } = useTranslation();
   const { onHero, heroOverlay } = useTheme();

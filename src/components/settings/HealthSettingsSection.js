@@ -18,7 +18,7 @@ export function HealthSettingsSection() {
     <Section icon="heart-outline" title={t('health.settings.title')}>
       <ListGroup>
         {permission === 'undetermined' ? (
-          <HealthConnectionRow onAnswered={refetch} />
+          <HealthConnectionRow onPromptClosed={refetch} />
         ) : (
           <ListRow
             icon="heart"

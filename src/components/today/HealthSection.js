@@ -29,7 +29,7 @@ function NoSamplesRow({ query: { data, hasFailed, refetch } }) {
       />
     );
   }
-  if (data.permission === 'undetermined') return <HealthConnectionRow onAnswered={refetch} />;
+  if (data.permission === 'undetermined') return <HealthConnectionRow onPromptClosed={refetch} />;
   return (
     <ListRow
       icon="heart-outline"

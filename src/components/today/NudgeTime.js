@@ -5,7 +5,7 @@ import { planWaitNudge } from '../../notifications/buildNotificationPlan';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 
-/** Says when the wait-end notice will arrive; renders nothing when none will. */
+/** The time of the planned waitNudge; renders nothing without one. */
 export function NudgeTime({ now }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();

@@ -1,6 +1,6 @@
 import { html } from './html';
 
-/** A printed page outlives the current year, so its dates always carry one. */
+/** Report dates always include the year, because the report may be read in a later one. */
 export const DATE_STYLE = 'shortWithYear';
 export const MISSING_VALUE = '–';
 

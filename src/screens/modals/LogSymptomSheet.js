@@ -10,13 +10,13 @@ import { useCalendarDate } from '../../hooks/useCurrentTime';
 export function LogSymptomSheet() {
   const { t } = useTranslation();
   const { formatDateTitle } = useFormatter();
-  const { close } = useCurrentModal();
+  const modal = useCurrentModal();
   const date = useCalendarDate();
   return (
     <Sheet
       title={t('today.symptoms')}
       subtitle={formatDateTitle(date, 'full')}
-      footer={<Button label={t('common.done')} onPress={close} />}
+      footer={<Button label={t('common.done')} onPress={modal.close} />}
     >
       <SymptomChips date={date} />
     </Sheet>

@@ -9,7 +9,7 @@ import { useBackupPicker } from '../../hooks/useBackupPicker';
 import { formatBackupPath } from '../../i18n/formatBackupPath';
 import { MAX_BACKUP_SIZE_MB } from '../../storage/backupFile';
 
-/** Takes the result of `pickBackup` for a refused file. */
+/** Takes the result of `pickBackup` for an invalid file. */
 export function RestoreErrorSheet({ fileName, error }) {
   const { t } = useTranslation();
   const formatter = useFormatter();

@@ -25,7 +25,7 @@ async function countStoredEntries(context) {
 /**
  * Opens the document picker and validates the picked file. It writes nothing. Resolves to:
  * - null when the picker is cancelled;
- * - `{ fileName, error }` with a DataFormatError when the file is refused;
+ * - `{ fileName, error }` with a DataFormatError when the file is invalid;
  * - else `{ fileName, exportedAt, data, storedCounts }`. `storedCounts` counts the entries that a
  *   restore would replace, and is null in onboarding and recovery.
  */

@@ -37,7 +37,7 @@ describe('launch', () => {
   });
 
   test.each(['{"pro":', '{"pro":true,"plan":"weekly"}'])(
-    'ignores the damaged cache %s',
+    'ignores the corrupt cache %s',
     async (text) => {
       const services = await createTestServices();
       services.storage.entries.set(ENTITLEMENT_KEY, text);
@@ -48,7 +48,7 @@ describe('launch', () => {
 });
 
 describe('refreshEntitlement', () => {
-  test('replaces a damaged cache with the response of the store', async () => {
+  test('replaces a corrupt cache with the response of the store', async () => {
     const services = await createTestServices({ isPro: true });
     services.storage.entries.set(ENTITLEMENT_KEY, '{"pro":');
     await createAppStore(services).actions.refreshEntitlement();

@@ -73,7 +73,7 @@ describe('markDoseTaken with ten years of entries', () => {
 });
 
 describe('saveDose', () => {
-  test('refuses a future time', async () => {
+  test('rejects a future time', async () => {
     const { actions } = await launchStore();
     await actions.markDoseTaken();
     await expect(actions.saveDose({ date: '2027-01-11', time: '06:31' })).rejects.toThrow(

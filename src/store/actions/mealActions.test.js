@@ -21,7 +21,7 @@ test('markMeal leaves one meal after a double tap', async () => {
   expect(getMealMarks(getState().months, '2027-01-11')).toHaveLength(1);
 });
 
-test('changeMealTime refuses a future time', async () => {
+test('changeMealTime rejects a future time', async () => {
   const mealMark = buildMealMark('2027-01-11T19:00');
   const { actions } = await launchAtBedtime('2027-01-11T20:00', [mealMark]);
   await expect(actions.changeMealTime(mealMark, '20:01')).rejects.toThrow('errors.futureTime');

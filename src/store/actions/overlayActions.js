@@ -14,12 +14,12 @@ export function openModal({ getState, setState, services }, name, params = {}) {
   setState(({ modals }) => ({ modals: [...modals, modal] }));
 }
 
-/** Starts the exit transition; ModalHost calls `removeModal` when it ends. */
+/** Starts the exit transition; ModalLayer calls `removeModal` when it ends. */
 export function closeModal(context, key) {
   updateModal(context, key, { isClosing: true });
 }
 
-/** Closes the top modal, asking first if it holds unsaved input. */
+/** Closes the top modal, after a confirmation if it holds unsaved input. */
 export function dismissTopModal(context) {
   const { formatter } = context.getState();
   const topModal = getTopModal(context.getState());

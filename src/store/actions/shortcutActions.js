@@ -9,7 +9,7 @@ import { logSymptom } from './symptomActions';
 
 async function applyDoseShortcut(context, { actionId }) {
   const { doseLog, isNew } = await markDoseTaken(context, { source: 'voice', actionId });
-  // A replayed actionId on an unmarked date: the user asked for nothing.
+  // doseLog is null when a handled actionId is replayed on an unmarked date.
   if (!doseLog) return;
   const { t, formatDoseLog, formatTime } = context.getState().formatter;
   const message = isNew

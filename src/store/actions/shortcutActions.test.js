@@ -39,13 +39,13 @@ describe('the dose shortcut', () => {
     ]);
   });
 
-  test('answers with the amount and time', async () => {
+  test('shows a toast with the amount and time', async () => {
     const { services, getState } = await launchStore({ now: NOW });
     await openShortcut(services, 'markDoseTaken');
     expect(getState().toast).toEqual({ type: 'success', message: 'Marked: 75 µg at 07:02' });
   });
 
-  test('answers a repeat with the time of the first mark', async () => {
+  test('shows the time of the first mark on a repeat', async () => {
     const { services, actions, getState } = await launchStore({ now: NOW });
     await actions.markDoseTaken();
     setLocalTime('2027-01-11T09:15');

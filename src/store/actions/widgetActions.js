@@ -26,8 +26,8 @@ async function markDoseFromWidget(context) {
 }
 
 /**
- * Answers an Android widget, possibly with no screen mounted. It never rejects, and resolves only
- * when the notifications and widgets are up to date, because the process may end right after.
+ * Handles an Android widget's request, possibly with no screen mounted. It never rejects, and
+ * resolves only after the device sync, because the process may end right after.
  */
 export async function applyWidgetRequest(context, { type }) {
   await loadOrRetry(context);
