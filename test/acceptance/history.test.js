@@ -116,9 +116,15 @@ describe('the calendar', () => {
     expect(screen.getByLabelText('10 January, Marked, Lab, Dose change')).toBeOnTheScreen();
   });
 
-  test('offers no future day or month', async () => {
+  test('has no button for a future day', async () => {
     await renderHistory({ doseLogs });
+
     expect(screen.queryByLabelText(/^12 January/)).toBeNull();
+  });
+
+  test('disables Next month in the current month', async () => {
+    await renderHistory({ doseLogs });
+
     expect(screen.getByLabelText('Next month')).toBeDisabled();
   });
 

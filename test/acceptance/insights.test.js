@@ -143,9 +143,15 @@ describe('ten years of results and changes', () => {
   const data = { ...buildYears('2027-06-30', 10), months: {} };
   const listComparisonHeadings = () => screen.getAllByRole('heading', { name: /→/ });
 
-  test('the tab opens with the last year and the latest change', async () => {
+  test('the chart opens on the last year', async () => {
     await renderInsights(data);
+
     expect(listPointButtons()).toHaveLength(3);
+  });
+
+  test('only the latest change is mounted at first', async () => {
+    await renderInsights(data);
+
     expect(listComparisonHeadings()).toHaveLength(1);
   });
 
@@ -162,10 +168,17 @@ describe('ten years of results and changes', () => {
   });
 });
 
-test('a free user sees an example chart and a count of their own entries', async () => {
-  await renderInsights(buildData({ labResults: TSH_RESULTS, doseChanges: [DOSE_CHANGE] }), {
-    isPro: false,
+describe('a free user', () => {
+  beforeEach(async () => {
+    const data = buildData({ labResults: TSH_RESULTS, doseChanges: [DOSE_CHANGE] });
+    await renderInsights(data, { isPro: false });
   });
-  expect(screen.getByRole('img', { name: /TSH chart/ })).toHaveAccessibleName(/^Example/);
-  expect(screen.getByText(/^You have 2 TSH results and 1 dose change ready/)).toBeOnTheScreen();
+
+  test('sees an example chart', () => {
+    expect(screen.getByRole('img', { name: /TSH chart/ })).toHaveAccessibleName(/^Example/);
+  });
+
+  test('sees a count of their own entries', () => {
+    expect(screen.getByText(/^You have 2 TSH results and 1 dose change ready/)).toBeOnTheScreen();
+  });
 });

@@ -41,10 +41,17 @@ describe('Labs', () => {
     expect(screen.getByRole('radio', { name: 'IU/mL' })).toBeChecked();
   });
 
-  test('shows the typical range with a badge that opens its source', async () => {
+  test('shows the typical range of the filtered test', async () => {
     await pressControl('radio', 'TSH');
+
     expect(screen.getByText('Typical range 0.3–4.2 mIU/L')).toBeOnTheScreen();
+  });
+
+  test('opens the source of the typical range from its badge', async () => {
+    await pressControl('radio', 'TSH');
+
     await pressButton(/^Mayo Clinic Labs/);
+
     expect(screen.getByText(/uses 0.3 to 4.2 mIU\/L for TSH/)).toBeOnTheScreen();
   });
 

@@ -5,7 +5,6 @@ import { getFireAt } from '../launchStore';
 import {
   changeAppState,
   flushUpdates,
-  openTab,
   pressButton,
   pressControl,
   renderApp,
@@ -16,11 +15,17 @@ import { renderSettings } from '../renderTabs';
 const DENIED = { deviceState: { notificationPermission: 'denied' } };
 
 describe('notification permission', () => {
-  test('check 10: when denied, Today shows the countdowns and Settings shows the banner', async () => {
+  test('check 10: when denied, Today shows the countdowns', async () => {
     await renderApp({ now: '2027-01-11T07:00', ...DENIED });
+
     await pressButton(/Mark taken/);
+
     expect(screen.getByText('Ends 08:00')).toBeOnTheScreen();
-    await openTab('Settings');
+  });
+
+  test('check 10: when denied, Settings shows the banner', async () => {
+    await renderSettings(DENIED);
+
     expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
   });
 

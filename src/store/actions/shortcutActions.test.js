@@ -78,12 +78,21 @@ describe('the dose shortcut', () => {
 });
 
 describe('a symptom shortcut', () => {
-  test('logs its chip with source voice', async () => {
+  test('logs its symptom with source voice', async () => {
     const { services, getState } = await launchStore();
+
     await openShortcut(services, 'logSymptom:brain_fog');
+
     expect(getJanuary(getState()).symptomLogs).toMatchObject([
       { date: '2027-01-11', symptom: 'brain_fog', source: 'voice' },
     ]);
+  });
+
+  test('shows a toast with the name of its symptom', async () => {
+    const { services, getState } = await launchStore();
+
+    await openShortcut(services, 'logSymptom:brain_fog');
+
     expect(getState().toast.message).toBe('Logged for today: Brain fog');
   });
 
