@@ -1,13 +1,4 @@
-function createFormState(name, rowTitleKey) {
-  return {
-    name,
-    scenario: 'morning',
-    async prepareState(app) {
-      await app.openTab('Settings');
-      await app.pressButton(app.t(rowTitleKey));
-    },
-  };
-}
+const { createSheetState } = require('../support/settingsStates');
 
 module.exports = [
   {
@@ -19,7 +10,7 @@ module.exports = [
       await app.openTab('Settings');
     },
   },
-  createFormState('schedule', 'settings.schedule.title'),
-  createFormState('gaps', 'settings.gaps'),
-  createFormState('band', 'settings.band.title'),
+  createSheetState('schedule', 'settings.schedule.title'),
+  createSheetState('gaps', 'settings.gaps'),
+  createSheetState('band', 'settings.band.title'),
 ];

@@ -1,22 +1,8 @@
 const backup = require('../../test/fixtures/backup-v1.json');
 const { pickBackupFile } = require('../support/pickBackupFile');
+const { createSettingsState, createSheetState } = require('../support/settingsStates');
 
 const BACKUP_TEXT = JSON.stringify(backup);
-
-function createSettingsState(name, prepareSettings) {
-  return {
-    name,
-    scenario: 'six-months',
-    async prepareState(app) {
-      await app.openTab('Settings');
-      await prepareSettings(app);
-    },
-  };
-}
-
-function createSheetState(name, rowTitleKey) {
-  return createSettingsState(name, (app) => app.pressButton(app.t(rowTitleKey)));
-}
 
 function createSectionState(name, headingKey) {
   return createSettingsState(name, (app) =>
