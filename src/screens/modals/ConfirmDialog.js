@@ -14,11 +14,11 @@ import { useTheme } from '../../hooks/useTheme';
 export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, onConfirm }) {
   const { t } = useTranslation();
   const { surface, border } = useTheme();
-  const modal = useCurrentModal();
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: modal.transitionProgress.get() }));
+  const { close, transitionProgress } = useCurrentModal();
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: transitionProgress.get() }));
   const [confirmAndClose, isBusy] = useAsyncAction(async () => {
     await onConfirm();
-    modal.close();
+    close();
   });
 
   return (
@@ -38,7 +38,7 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, onCon
             {message}
           </Text>
           <Button label={confirmLabel} variant="danger" isBusy={isBusy} onPress={confirmAndClose} />
-          <Button label={cancelLabel ?? t('common.keep')} variant="tinted" onPress={modal.close} />
+          <Button label={cancelLabel ?? t('common.keep')} variant="tinted" onPress={close} />
         </ScrollView>
       </Animated.View>
     </SafeAreaView>
