@@ -26,20 +26,22 @@ export function recordEdit(months, { date, editKey, editedAt }) {
   return updateMonth(months, date, { lastEditedAt });
 }
 
-function listNonEmptyMonthKeys(months, listName) {
-  return Object.keys(months)
-    .filter((monthKey) => months[monthKey][listName].length > 0)
-    .sort();
+// Many selectors need the order on every state change. `months` is never mutated, so it is a safe key.
+const sortedKeysByMonths = new WeakMap();
+
+function listMonthKeys(months) {
+  if (!sortedKeysByMonths.has(months)) sortedKeysByMonths.set(months, Object.keys(months).sort());
+  return sortedKeysByMonths.get(months);
 }
 
 /** @param {'doseLogs' | 'mealMarks' | 'symptomLogs'} listName */
 export function findEarliestEntry(months, listName) {
-  const monthKey = listNonEmptyMonthKeys(months, listName)[0];
+  const monthKey = listMonthKeys(months).find((key) => months[key][listName].length > 0);
   return monthKey ? months[monthKey][listName][0] : null;
 }
 
 export function findLatestEntry(months, listName) {
-  const monthKey = listNonEmptyMonthKeys(months, listName).at(-1);
+  const monthKey = listMonthKeys(months).findLast((key) => months[key][listName].length > 0);
   return monthKey ? months[monthKey][listName].at(-1) : null;
 }
 
@@ -47,9 +49,8 @@ export function findLatestEntry(months, listName) {
 export function listEntries(months, listName, { startDate, endDate }) {
   const startKey = getMonthKey(startDate);
   const endKey = getMonthKey(endDate);
-  const monthEntries = Object.keys(months)
+  const monthEntries = listMonthKeys(months)
     .filter((monthKey) => monthKey >= startKey && monthKey <= endKey)
-    .sort()
     .flatMap((monthKey) => months[monthKey][listName]);
   return filterByRange(monthEntries, { startDate, endDate });
 }

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppState, useFormatter, useSettings } from '../../context/AppContext';
@@ -14,7 +15,13 @@ export function TodayHeader({ doseDate }) {
   const { t } = useTranslation();
   const { formatDate, formatDateTitle } = useFormatter();
   const { mode } = useSettings();
-  const streak = useAppState((state) => getLoadedStreak(state, doseDate));
+  const months = useAppState((state) => state.months);
+  const unloadedMonthKeys = useAppState((state) => state.unloadedMonthKeys);
+  // Not a selector: it would walk a long streak again on every state change.
+  const streak = useMemo(
+    () => getLoadedStreak({ months, unloadedMonthKeys }, doseDate),
+    [doseDate, months, unloadedMonthKeys],
+  );
   const isAfterMidnight = useCalendarDate() !== doseDate;
   const streakKey = useIsCompactLayout() ? 'today.shortStreak' : 'today.streak';
 
