@@ -1,4 +1,5 @@
 import { getCalendarDate } from '../domain/dates';
+import { getDoseDate } from '../domain/doseDate';
 import { countObservedDays } from '../domain/symptomDays';
 import { html } from './report/html';
 import { renderChart } from './report/renderChart';
@@ -22,19 +23,20 @@ const MAX_INLINE_DAY_COUNT = 7;
 export function buildReportHtml(state, range, now) {
   const { t, locale } = state.formatter;
   const labResults = splitLabResults(state.labResults, range);
+  const doseDate = getDoseDate(now, state.settings.mode);
   const summary = [
     renderHeader(state, range, getCalendarDate(now)),
     renderOverview(state, range),
     renderRecentLabs(state, labResults),
     renderChart(state, range),
-    renderMarkedDays(state, range),
+    renderMarkedDays(state, range, doseDate),
     renderSymptomDays(state, range),
     html`<footer class="caption">${t('report.disclaimer')}</footer>`,
   ];
   const details = [
     renderEarlierLabs(state, labResults),
     renderComparisons(state, range),
-    renderDailyLog(state, range),
+    renderDailyLog(state, range, doseDate),
   ];
   const hasLongLog = countObservedDays(state, range) > MAX_INLINE_DAY_COUNT;
 

@@ -51,6 +51,7 @@ describe('page one', () => {
     ['the old dose for a result on a change date', '3 May 2027 TSH 6.2 mIU/L – 75 µg –'],
     ['the chart', 'TSH trend'],
     ['the marked days', 'Dose marked on 84 of 90 days'],
+    ['that an unmarked today is still open', 'of 90 days Includes today, not marked yet'],
     ['the symptom days', 'Out of 90 days Feeling cold 12'],
   ])('states %s', (_, expectedText) => {
     expect(buildReportText(PATIENT).summary).toContain(expectedText);
@@ -102,6 +103,7 @@ describe('later pages', () => {
     ['symptoms on both sides', 'Days a week Feeling cold 2.0 Days a week Feeling cold 0.0'],
     ['a marked day', '21 Apr 2027 75 µg at 07:05 Feeling cold'],
     ['an unmarked day', '25 Jun 2027 Not marked'],
+    ['an unmarked today as pending', '30 Jun 2027 Not marked yet'],
     ['a change and a result on their day', 'Dose change 75 → 88 µg TSH 6.2 mIU/L'],
   ])('list %s', (_, expectedText) => {
     expect(buildReportText(PATIENT).details).toContain(expectedText);

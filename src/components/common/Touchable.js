@@ -2,11 +2,13 @@ import { Pressable, StyleSheet } from 'react-native';
 
 /** The base of every control: a role, and the pressed and disabled styles. */
 export function Touchable({ role = 'button', disabled, style, ...props }) {
+  // A busy control's label is its progress message, so it keeps full contrast.
+  const isDimmed = disabled && !props['aria-busy'];
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
       {...props}
     />
   );

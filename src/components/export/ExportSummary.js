@@ -35,7 +35,7 @@ export function ExportSummary({ summary }) {
       />
     );
   }
-  const dateTexts = [summary.startDate, summary.endDate].map((date) =>
+  const dateTexts = [...new Set([summary.startDate, summary.endDate])].map((date) =>
     formatDate(date, 'shortWithYear'),
   );
   return (

@@ -1,12 +1,13 @@
 import { addDays, getMonthKey } from '../../domain/dates';
 import { getEntriesInRange } from '../../domain/exportRange';
+import { getDoseStatus } from '../../domain/history';
 import { getObservedRange } from '../../domain/symptomDays';
 import { sortByFields } from '../../utils/sortByFields';
 
 function createEmptyDay(date) {
   return {
     date,
-    isObserved: false,
+    unmarkedStatus: null,
     doseLogs: [],
     mealMarks: [],
     symptomLogs: [],
@@ -15,7 +16,7 @@ function createEmptyDay(date) {
   };
 }
 
-function listLogDays(state, range) {
+function listLogDays(state, range, doseDate) {
   const daysByDate = new Map();
 
   function ensureDay(date) {
@@ -25,7 +26,10 @@ function listLogDays(state, range) {
 
   const { startDate, endDate } = getObservedRange(state, range);
   for (let date = startDate; date <= endDate; date = addDays(date, 1)) {
-    ensureDay(date).isObserved = true;
+    ensureDay(date).unmarkedStatus = getDoseStatus(
+      { date, isMarked: false },
+      { startDate, doseDate },
+    );
   }
   for (const [listName, entries] of Object.entries(getEntriesInRange(state, range))) {
     for (const entry of entries) ensureDay(entry.date)[listName].push(entry);
@@ -37,9 +41,9 @@ function listLogDays(state, range) {
  * The days of the daily log with their entries, as one list a month, newest first: every day of
  * `range` since tracking began, and before that only the days with an entry.
  */
-export function listLogMonths(state, range) {
+export function listLogMonths(state, range, doseDate) {
   const daysByMonthKey = {};
-  for (const day of listLogDays(state, range)) {
+  for (const day of listLogDays(state, range, doseDate)) {
     const monthKey = getMonthKey(day.date);
     daysByMonthKey[monthKey] ??= [];
     daysByMonthKey[monthKey].push(day);

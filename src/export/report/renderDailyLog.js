@@ -5,9 +5,9 @@ import { html } from './html';
 import { listLogMonths } from './listLogMonths';
 import { MISSING_VALUE, renderHeadedList, renderHeading, renderNote, DATE_STYLE } from './sections';
 
-function renderDose({ t, formatDoseLog }, { doseLogs: [doseLog], isObserved }) {
+function renderDose({ t, formatDoseLog }, { doseLogs: [doseLog], unmarkedStatus }) {
   if (doseLog) return formatDoseLog(doseLog);
-  return html`<em>${isObserved ? t('report.log.notMarked') : MISSING_VALUE}</em>`;
+  return html`<em>${unmarkedStatus ? t(`history.status.${unmarkedStatus}`) : MISSING_VALUE}</em>`;
 }
 
 function renderEvent(title, entry) {
@@ -44,12 +44,12 @@ function renderDay(formatter, day, namesBySymptom) {
   </div>`;
 }
 
-export function renderDailyLog(state, range) {
+export function renderDailyLog(state, range, doseDate) {
   const { formatter } = state;
   const { t, formatDateTitle } = formatter;
   // Translated once: ten years hold about 11,000 symptom logs.
   const namesBySymptom = t('symptoms', { returnObjects: true });
-  const months = listLogMonths(state, range).map((days, index) => {
+  const months = listLogMonths(state, range, doseDate).map((days, index) => {
     const headings = [
       index === 0 && renderHeading(t('report.log.title'), t('report.log.order')),
       html`<h3 class="month">${formatDateTitle(days[0].date, 'monthWithYear')}</h3>`,

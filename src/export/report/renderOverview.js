@@ -1,5 +1,6 @@
 import { GAPS_BY_MODE } from '../../constants/gaps';
 import { countDays, filterByRange } from '../../domain/dateRanges';
+import { getDoseLog } from '../../domain/doseLogs';
 import { getLatestLabResult } from '../../domain/labResults';
 import { listEntries } from '../../domain/months';
 import { getOtherMarkedAmounts } from '../../domain/otherMarkedAmounts';
@@ -79,7 +80,7 @@ export function renderOverview(state, range) {
 }
 
 /** Omitted when tracking began after `range`. */
-export function renderMarkedDays(state, range) {
+export function renderMarkedDays(state, range, doseDate) {
   const { t, formatDate } = state.formatter;
   const observedRange = getObservedRange(state, range);
   const count = countDays(observedRange);
@@ -89,8 +90,10 @@ export function renderMarkedDays(state, range) {
   const startText =
     observedRange.startDate > range.startDate &&
     t('report.marked.trackingStart', { date: formatDate(observedRange.startDate, DATE_STYLE) });
+  const isDosePending = range.endDate >= doseDate && !getDoseLog(state.months, doseDate);
+  const captions = [startText, isDosePending && t('report.marked.pending')].filter(Boolean);
   return html`<section class="unbreakable">
-    ${renderHeading(t('report.marked.days', { markedCount, count }), startText)}
+    ${renderHeading(t('report.marked.days', { markedCount, count }), captions.join(' · '))}
     ${renderBar(markedCount / count)}
   </section>`;
 }

@@ -42,7 +42,7 @@ export function loadAllMonths(context) {
 export async function shareRawData(context) {
   const rawData = await context.enqueueStorageTask(context.repository.readRawData);
   await context.services.files.shareText({
-    fileName: 'Levowing raw data.json',
+    fileName: `${context.getState().formatter.t('recovery.rawDataFileName')}.json`,
     text: JSON.stringify(rawData, null, 2),
     mimeType: 'application/json',
   });
