@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useFormatter } from '../../context/AppContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
+import { formatDateSpan } from '../../i18n/insightsText';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 
@@ -18,7 +19,7 @@ function SummaryCard({ tone = 'neutral', ...rowProps }) {
 /** `summary` is the result of `useExportSummary`. */
 export function ExportSummary({ summary }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const formatter = useFormatter();
   const { primary } = useTheme();
 
   if (!summary) {
@@ -35,14 +36,11 @@ export function ExportSummary({ summary }) {
       />
     );
   }
-  const dateTexts = [...new Set([summary.startDate, summary.endDate])].map((date) =>
-    formatDate(date, 'shortWithYear'),
-  );
   return (
     <SummaryCard
       icon="calendar"
       title={t('exportForm.entryCount', { count: summary.entryCount })}
-      subtitle={dateTexts.join(' – ')}
+      subtitle={formatDateSpan(summary, 'shortWithYear', formatter)}
     />
   );
 }
