@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
-import { RADII, TAB_BAR_HEIGHT } from '../constants/theme';
+import { MIN_TARGET_SIZE, RADII, TAB_BAR_HEIGHT } from '../constants/theme';
 import { useTabBarOffset } from '../hooks/useTabBarOffset';
 import { useTheme } from '../hooks/useTheme';
 import { TABS } from './tabs';
@@ -80,8 +80,11 @@ const styles = StyleSheet.create({
   },
   fade: { pointerEvents: 'none' },
   bar: { flexDirection: 'row', height: TAB_BAR_HEIGHT, padding: 7, borderRadius: RADII.pill },
+  // Sized from its label, so that a long label keeps clear of the pill's edge.
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
