@@ -47,6 +47,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // With a cold cache, the first render of a worker also transpiles React Native.
   testTimeout: 240_000,
+  // Each app suite leaves a copy of React Native on the heap; one worker would exceed Node's limit.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     {
       ...sharedConfig,
