@@ -1,4 +1,6 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 import { DoseField } from '../../components/common/fields/DoseField';
 import { FormSheet } from '../../components/common/FormSheet';
 import { ListGroup } from '../../components/common/ListGroup';
@@ -21,7 +23,10 @@ function CorrectLogsSwitch({ form, startingDoseMcg }) {
   const { t } = useTranslation();
   const dose = useFormatter().formatDose(startingDoseMcg);
   const { value, setValue } = useFormField(form, 'shouldCorrectLogs');
-  const logCount = useAppState((state) => listStartingDoseLogs(state).length);
+  const data = useAppState(
+    useShallow(({ doseChanges, months, settings }) => ({ doseChanges, months, settings })),
+  );
+  const logCount = useMemo(() => listStartingDoseLogs(data).length, [data]);
   if (logCount === 0) return null;
   return (
     <ListGroup>
