@@ -7,7 +7,10 @@ import { buildSnapshot } from '../widgets/buildSnapshot';
 
 async function applyNotificationPlan({ getState, setState, services, notificationSync }) {
   const notificationPermission = await services.notifier.getPermission();
-  setState({ notificationPermission });
+  // Every setState re-runs all selectors, and this follows every write.
+  if (notificationPermission !== getState().notificationPermission) {
+    setState({ notificationPermission });
+  }
 
   const state = getState();
   if (state.status === 'onboarding') {

@@ -42,7 +42,8 @@ export function removeModal({ setState }, key) {
 }
 
 export function setModalDirty(context, key, isDirty) {
-  updateModal(context, key, { isDirty });
+  const modal = context.getState().modals.find((candidate) => candidate.key === key);
+  if (modal?.isDirty !== isDirty) updateModal(context, key, { isDirty });
 }
 
 /** @param {'success' | 'error'} type */
