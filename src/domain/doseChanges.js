@@ -8,9 +8,8 @@ export function getDoseChangeForDate(doseChanges, date) {
 }
 
 /** The scheduled dose in µg on `date`. A change applies from its own date. */
-export function getDoseForDate({ doseChanges, settings }, date) {
-  if (doseChanges.length === 0) return settings.currentDoseMcg;
-  return getDoseChangeForDate(doseChanges, date)?.toMcg ?? doseChanges[0].fromMcg;
+export function getDoseForDate(data, date) {
+  return getDoseChangeForDate(data.doseChanges, date)?.toMcg ?? getStartingDose(data);
 }
 
 /** The dose in µg before the first change. */

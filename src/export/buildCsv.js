@@ -1,5 +1,4 @@
 import Papa from 'papaparse';
-import { SYMPTOM_CODES } from '../constants/symptoms';
 import { getWallClock } from '../domain/dates';
 import { getEntriesInRange } from '../domain/exportRange';
 import { sortByFields } from '../utils/sortByFields';
@@ -55,7 +54,7 @@ function buildDoseRow({ date, takenAt, utcOffsetMin, doseMcg, source }) {
 }
 
 function buildSymptomRows(symptomLogs, t) {
-  const names = Object.fromEntries(SYMPTOM_CODES.map((code) => [code, t(`symptoms.${code}`)]));
+  const names = t('symptoms', { returnObjects: true });
   return symptomLogs.map(({ date, symptom, source }) => ({
     type: 'symptom',
     date,

@@ -8,7 +8,7 @@ import { Sheet } from '../../components/common/Sheet';
 import { Text } from '../../components/common/Text';
 import { getSource } from '../../content/getSource';
 import { useActions, useFormatter } from '../../context/AppContext';
-import { getMonthKey } from '../../domain/dates';
+import { isMonthKey } from '../../domain/dates';
 
 export function SourceSheet({ sourceId }) {
   const { t } = useTranslation();
@@ -18,8 +18,7 @@ export function SourceSheet({ sourceId }) {
 
   function getPublishedText() {
     if (!published) return t('sources.undated');
-    const isMonthOnly = published === getMonthKey(published);
-    const date = formatDate(published, isMonthOnly ? 'monthWithYear' : 'longWithYear');
+    const date = formatDate(published, isMonthKey(published) ? 'monthWithYear' : 'longWithYear');
     return t('sources.published', { date });
   }
 
